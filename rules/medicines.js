@@ -1,0 +1,66 @@
+import { LIMITS } from './limits.js';
+import { Refusal } from './refusal.js';
+import { foldName } from './text.js';
+
+const byFrom = (a, b) => ((a.from ?? '') < (b.from ?? '') ? -1 : 1);
+
+/**
+ * Joins each medicine record with its parts, adding startDate, endDate,
+ * stoppedOn, versions, packs, hiddenOn and remind. One whose course has not
+ * arrived yet, midway through a sync, is left out.
+ */
+export const medicinesFrom = records => {
+  const medicines = new Map();
+  for (const record of records) {
+    if (record.kind === 'medicine') {
+      const parts = { versions: [], packs: [], hiddenOn: null, remind: true };
+      medicines.set(record.id, { ...record, ...parts });
+    }
+  }
+  for (const record of records) {
+    const medicine = medicines.get(record.medicineId);
+    if (!medicine || record.deleted) {
+      continue;
+    }
+    if (record.kind === 'course') {
+      medicine.startDate = record.startDate;
+      medicine.endDate = record.endDate;
+      medicine.stoppedOn = record.stoppedOn;
+    } else if (record.kind === 'version' && record.plan) {
+      medicine.versions = [...medicine.versions, record].sort(byFrom);
+    } else if (record.kind === 'pack') {
+      medicine.packs.push(record);
+    } else if (record.kind === 'hiding') {
+      medicine.hiddenOn = record.hiddenOn;
+    } else if (record.kind === 'reminder') {
+      medicine.remind = record.enabled;
+    }
+  }
+  return [...medicines.values()].filter(medicine => medicine.startDate);
+};
+
+export const isFinished = ({ endDate }, today) =>
+  endDate !== null && endDate < today;
+
+/** Being taken now, or due to start. */
+export const isRunning = (medicine, today) =>
+  !medicine.deleted && !medicine.hiddenOn && !isFinished(medicine, today);
+
+export const needsSchedule = medicine =>
+  medicine.versions.length === 0 && !medicine.isSupply;
+
+export const runningNamed = (medicines, name, today) =>
+  medicines.filter(
+    medicine =>
+      isRunning(medicine, today) && foldName(medicine.name) === foldName(name),
+  );
+
+/** Refuses a change that takes the number of running medicines past the limit. */
+export const checkRunningLimit = (before, after, today) => {
+  const count = list => list.filter(one => isRunning(one, today)).length;
+  if (count(after) > Math.max(LIMITS.runningMedicines, count(before))) {
+    throw new Refusal(
+      `Up to ${LIMITS.runningMedicines} medicines can run at once. Stop one that you no longer take, then try again.`,
+    );
+  }
+};

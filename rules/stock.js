@@ -1,0 +1,80 @@
+import { fromParts, toParts } from './amounts.js';
+import { addDays, daysFrom } from './dates.js';
+import { LIMITS } from './limits.js';
+import { isRunning, runningNamed } from './medicines.js';
+import { dosesOn, versionOn } from './schedule.js';
+
+const LOW_STOCK_DAYS = 3;
+const LONG_TERM_DAYS = 28;
+
+/** Taken totals are kept per medicine and unit, in the parts of amounts.js. */
+export const totalKey = (medicineId, unit) => `${medicineId}/${unit}`;
+
+/** The unit that doses, and so stock, are counted in. */
+export const doseUnit = (medicine, today) =>
+  versionOn(medicine, today)?.plan.unit;
+
+/** Null when it cannot be known: no quantity, or drops taken from a bottle in mL. */
+export const remainingStock = (medicine, takenTotals, today) => {
+  const unit = doseUnit(medicine, today);
+  const supplies = [
+    { quantity: medicine.quantity, unit: medicine.quantityUnit || unit },
+    ...medicine.packs,
+  ].filter(supply => supply.quantity !== null);
+  if (!unit || !supplies.length || supplies.some(one => one.unit !== unit)) {
+    return null;
+  }
+  const supplied = supplies.reduce(
+    (sum, one) => sum + toParts(one.quantity),
+    0,
+  );
+  const taken = takenTotals[totalKey(medicine.id, unit)] ?? 0;
+  return { amount: fromParts(Math.max(0, supplied - taken)), unit };
+};
+
+/** The first date with a dose that the stock does not cover, or null if there is none in sight. */
+export const runOutDate = (
+  medicine,
+  stock,
+  { today, days, horizon = LIMITS.days },
+) => {
+  let left = toParts(stock.amount);
+  for (let ahead = 0; ahead <= horizon; ahead++) {
+    const date = addDays(today, ahead);
+    for (const dose of dosesOn(date, [medicine], days[date] ?? {})) {
+      if (dose.status === 'unmarked' && dose.unit === stock.unit) {
+        left -= toParts(dose.amount);
+      }
+    }
+    if (left < 0) {
+      return date;
+    }
+  }
+  return null;
+};
+
+const isLongTerm = ({ startDate, endDate, stoppedOn }) =>
+  endDate === null ||
+  (!stoppedOn && daysFrom(startDate, endDate) + 1 >= LONG_TERM_DAYS);
+
+/** Long-term medicines with three days' stock or less and no next course waiting. */
+export const runningLow = (medicines, takenTotals, { today, days }) =>
+  medicines.flatMap(medicine => {
+    const stock =
+      isRunning(medicine, today) &&
+      isLongTerm(medicine) &&
+      remainingStock(medicine, takenTotals, today);
+    // A long course is usually renewed, so look past its last day.
+    const runsOut =
+      stock &&
+      runOutDate({ ...medicine, endDate: null }, stock, {
+        today,
+        days,
+        horizon: LOW_STOCK_DAYS,
+      });
+    const isRenewed = () =>
+      runningNamed(medicines, medicine.name, today).some(
+        other => other.startDate > medicine.startDate,
+      );
+    return runsOut && !isRenewed() ? [{ medicine, stock, runsOut }] : [];
+  });

@@ -1,0 +1,15 @@
+export const characterCount = text => Array.from(text).length;
+
+export const withThousands = number => number.toLocaleString('en-US');
+
+const KATAKANA_TO_HIRAGANA = 0x60;
+
+/** Makes names comparable whatever their case, width, spacing or kana. */
+export const foldName = name =>
+  name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\s+/g, '')
+    .replace(/[ァ-ヶ]/g, kana =>
+      String.fromCharCode(kana.charCodeAt(0) - KATAKANA_TO_HIRAGANA),
+    );
