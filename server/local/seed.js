@@ -1,0 +1,28 @@
+import { hashPassword } from '../accounts/passwords.js';
+import { memberStore } from '../members/store.js';
+import { pharmacyStore } from '../pharmacies/store.js';
+import { productStore } from '../products/store.js';
+import { SAMPLE_PRODUCTS } from './sampleProducts.js';
+import * as samples from './samples.js';
+
+export const seedSamples = async ({ db, users, settings }) => {
+  const passwordHash = await hashPassword(
+    samples.SAMPLE_PASSWORD,
+    settings.passwordCost,
+  );
+  db.transaction(() => {
+    SAMPLE_PRODUCTS.forEach(productStore(db).save);
+    samples.SAMPLE_PHARMACIES.forEach(pharmacyStore(db).save);
+    samples.SAMPLE_MEMBERS.forEach(memberStore(db).save);
+    samples.SAMPLE_STAFF.forEach(staff =>
+      users.create({ ...staff, passwordHash }),
+    );
+    const { email, idName } = samples.SAMPLE_PATIENT;
+    const { id } = users.create({
+      email,
+      passwordHash,
+      authSubject: `local ${idName}`,
+    });
+    users.setMemberNo(id, samples.SAMPLE_MEMBERS[0].memberNo);
+  })();
+};

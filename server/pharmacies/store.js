@@ -1,0 +1,25 @@
+import { upserter } from '../database/upsert.js';
+
+const COLUMNS = [
+  'id',
+  'name',
+  'city',
+  'address',
+  'hours',
+  'accepts_prescriptions',
+];
+
+const pharmacyOf = ({ accepts_prescriptions: accepts, ...row }) => ({
+  ...row,
+  acceptsPrescriptions: accepts === 1,
+});
+
+export const pharmacyStore = db => {
+  const upsert = upserter(db, 'pharmacies', COLUMNS);
+  const all = db.prepare(`SELECT ${COLUMNS} FROM pharmacies ORDER BY name, id`);
+  return {
+    save: ({ id, name, city, address, hours, acceptsPrescriptions }) =>
+      upsert([id, name, city, address, hours, Number(acceptsPrescriptions)]),
+    all: () => all.all().map(pharmacyOf),
+  };
+};
