@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">MedicineHistoryTracker</string>
+    <string name="app_name">Medicine History</string>
 </resources>
