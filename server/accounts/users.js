@@ -33,6 +33,8 @@ export const userStore = ({ db, now }) => {
   const selectHash = db
     .prepare('SELECT password_hash FROM users WHERE email = ?')
     .pluck();
+  const setPasswordHash = setter('password_hash');
+  const endSessions = db.prepare('DELETE FROM sessions WHERE user_id = ?');
   const remove = db.prepare('DELETE FROM users WHERE id = ?');
   const insertDeleted = db.prepare(
     'INSERT OR IGNORE INTO deleted_accounts VALUES (?)',
@@ -47,7 +49,6 @@ export const userStore = ({ db, now }) => {
     byAuthSubject: finder('auth_subject'),
     byMemberNo: finder('member_no'),
     passwordHashOf: email => selectHash.get(email),
-    setPasswordHash: setter('password_hash'),
     setAuthSubject: setter('auth_subject'),
     setMemberNo: setter('member_no'),
     setStore: setter('store_id'),
@@ -59,6 +60,12 @@ export const userStore = ({ db, now }) => {
       insert.run(id, role, email, passwordHash, authSubject, storeId, now());
       return byId(id);
     },
+
+    /** Also signs the account out everywhere. With null, no password works. */
+    replacePassword: db.transaction((id, passwordHash) => {
+      setPasswordHash(id, passwordHash);
+      endSessions.run(id);
+    }),
 
     /** Every table that holds a patient's data cascades from this row. */
     erase: id => {

@@ -24,9 +24,12 @@ const migrate = db => {
   }
 };
 
-/** Opens a database file, or ':memory:', and brings its tables up to date. */
-export const openDatabase = file => {
-  const db = new Database(file);
+/**
+ * Opens a database file, or ':memory:', and brings its tables up to date.
+ * Waiting for another writer stalls every request, so by default it is brief.
+ */
+export const openDatabase = (file, { waitMs = 250 } = {}) => {
+  const db = new Database(file, { timeout: waitMs });
   db.pragma('journal_mode = WAL');
   // A reply tells a phone that it may stop sending, so commits reach the disk first.
   db.pragma('synchronous = FULL');

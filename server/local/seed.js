@@ -1,9 +1,16 @@
 import { hashPassword } from '../accounts/passwords.js';
+import { markAsTryOut } from '../database/tryOutMark.js';
 import { memberStore } from '../members/store.js';
 import { pharmacyStore } from '../pharmacies/store.js';
 import { productStore } from '../products/store.js';
 import { SAMPLE_PRODUCTS } from './sampleProducts.js';
 import * as samples from './samples.js';
+
+/** True when it holds nothing but, perhaps, products. */
+export const isBlank = db =>
+  ['users', 'members', 'pharmacies'].every(
+    table => !db.prepare(`SELECT 1 FROM ${table}`).get(),
+  );
 
 export const seedSamples = async ({ db, users, settings }) => {
   const passwordHash = await hashPassword(
@@ -11,7 +18,11 @@ export const seedSamples = async ({ db, users, settings }) => {
     settings.passwordCost,
   );
   db.transaction(() => {
-    SAMPLE_PRODUCTS.forEach(productStore(db).save);
+    markAsTryOut(db);
+    const products = productStore(db);
+    SAMPLE_PRODUCTS.filter(({ code }) => !products.jsonOf(code)).forEach(
+      products.save,
+    );
     samples.SAMPLE_PHARMACIES.forEach(pharmacyStore(db).save);
     samples.SAMPLE_MEMBERS.forEach(memberStore(db).save);
     samples.SAMPLE_STAFF.forEach(staff =>

@@ -10,6 +10,8 @@ CREATE TABLE records (
   medicine_id TEXT,
   -- Courses only; '9999-12-31' while ongoing.
   end_date TEXT,
+  -- The device and far-future stamp that the server last replaced with its own.
+  restamped TEXT,
   body TEXT NOT NULL,
   PRIMARY KEY (user_id, id)
 ) STRICT;
