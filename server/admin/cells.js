@@ -67,7 +67,7 @@ export const packSize = text => {
       'The point could mark thousands or decimals. Write thousands without it.',
     );
   }
-  return parseAmount(text);
+  return parseAmount(text.replace(/(?<=\d)\s(?=\d{3}\b)/g, ''));
 };
 
 export const yesOrNo = text => {

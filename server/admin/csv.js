@@ -121,7 +121,7 @@ export const readRows = (source, { required, optional = [] }, onRow) => {
     // The fast mode splits the whole file into lines before the first row.
     fastMode: false,
     step: ({ data, errors, meta: { cursor } }) => {
-      const cells = data.map(cell => cell.trim());
+      const cells = data.map(cell => cell.replaceAll('\0', '').trim());
       if (index++ > header.index && cells.some(Boolean) && !isHeader(cells)) {
         onRow({
           line,

@@ -1,5 +1,6 @@
 import { DAY } from '../../rules/dates.js';
 import { nextStamp, supersedes } from '../../rules/merge.js';
+import { digestOf } from '../secrets.js';
 
 // A clock set to the wrong zone is within this; one set to the wrong year is not.
 const FURTHEST_AHEAD = DAY;
@@ -18,9 +19,7 @@ export const settle = (pushed, held, now) => {
     return { result: { outcome: 'stored' } };
   }
   const lost = { result: { outcome: 'lost', record: stored } };
-  const origin = `${pushed.deviceId} ${pushed.updatedAt}`;
-  // Sent again after a lost reply, it must not outrank what has happened since.
-  if (origin === restamped || !supersedes(pushed, stored)) {
+  if (!supersedes(pushed, stored)) {
     return lost;
   }
   if (pushed.updatedAt <= now + FURTHEST_AHEAD) {
@@ -28,6 +27,11 @@ export const settle = (pushed, held, now) => {
       result: { outcome: 'stored' },
       row: { record: pushed, restamped },
     };
+  }
+  const origin = digestOf(JSON.stringify(pushed));
+  // Sent again after a lost reply, it must not outrank what has happened since.
+  if (origin === restamped) {
+    return lost;
   }
   const record = { ...pushed, updatedAt: nextStamp(now, stored) };
   return {

@@ -10,7 +10,7 @@ CREATE TABLE records (
   medicine_id TEXT,
   -- Courses only; '9999-12-31' while ongoing.
   end_date TEXT,
-  -- The device and far-future stamp that the server last replaced with its own.
+  -- A digest of the last version whose far-future stamp the server replaced.
   restamped TEXT,
   body TEXT NOT NULL,
   PRIMARY KEY (user_id, id)
