@@ -24,6 +24,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   env: { es2022: true },
+  globals: { performance: 'readonly', TextEncoder: 'readonly' },
   ignorePatterns: ['/web/dist', '/test-results', '/data', '!.*.js'],
   rules: { 'react/react-in-jsx-scope': 'off' },
   overrides: [
@@ -39,7 +40,11 @@ module.exports = {
       env: { browser: true },
     },
     {
-      files: ['{server,scripts,bench,e2e}/**', '**/__tests__/**'],
+      files: [
+        '{server,scripts,bench,e2e}/**',
+        '**/__tests__/**',
+        '__mocks__/**',
+      ],
       env: { node: true },
     },
   ],

@@ -2,6 +2,7 @@
 import * as z from 'zod';
 import { isExact } from './amounts.js';
 import { LIMITS } from './limits.js';
+import { Refusal } from './refusal.js';
 import { characterCount, withThousands } from './text.js';
 
 // Pages are served with a policy that forbids compiling code at run time.
@@ -116,3 +117,14 @@ export const productDetails = z
   })
   .partial()
   .extend({ name });
+
+export const customSlot = z.object({ time, label: text(LIMITS.slotLabel) });
+
+/** The value if it keeps the rule; otherwise throws a Refusal that says why not. */
+export const checked = (rule, value) => {
+  const { data, error } = rule.safeParse(value);
+  if (error) {
+    throw new Refusal(error.issues[0].message);
+  }
+  return data;
+};

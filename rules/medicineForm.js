@@ -67,6 +67,18 @@ export const entryOf = (medicine, date) => ({
   plan: versionOn(medicine, date)?.plan ?? null,
 });
 
+/** The entry for a new course of a medicine, with the plan that it ended on. */
+export const entryToTakeAgain = (medicine, startDate) => {
+  const { plan, days, ...entry } = entryOf(medicine, medicine.endDate);
+  return {
+    ...entry,
+    startDate,
+    // How long a stopped course was meant to last is not known.
+    days: medicine.stoppedOn ? null : days,
+    plan: plan && { ...plan, repeat: { ...plan.repeat, anchor: '' } },
+  };
+};
+
 // Reads fields one by one, so that every mistake is reported at once.
 const fieldReader = () => {
   const errors = {};

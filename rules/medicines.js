@@ -1,3 +1,4 @@
+import { laterOf } from './dates.js';
 import { LIMITS } from './limits.js';
 import { Refusal } from './refusal.js';
 import { foldName } from './text.js';
@@ -64,3 +65,15 @@ export const checkRunningLimit = (before, after, today) => {
     );
   }
 };
+
+/** Which of the list's tabs a medicine is under: active, finished or hidden. */
+export const standingOf = (medicine, today) => {
+  if (medicine.hiddenOn) {
+    return 'hidden';
+  }
+  return isFinished(medicine, today) ? 'finished' : 'active';
+};
+
+/** The day of a medicine's course that is nearest to a date. */
+export const nearestDay = ({ startDate, endDate }, date) =>
+  laterOf(startDate, endDate !== null && endDate < date ? endDate : date);

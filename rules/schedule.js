@@ -65,7 +65,8 @@ export const dosesOn = (date, medicines, day) => {
     }
   }
   for (const mark of marksOf(day)) {
-    if (doses.has(mark.id) || medicines.some(m => m.id === mark.medicineId)) {
+    const isListed = ({ id }) => id === mark.medicineId;
+    if (doses.has(mark.id) || (!isIntake(mark) && medicines.some(isListed))) {
       doses.set(mark.id, mark);
     }
   }

@@ -1,5 +1,6 @@
 import { fromParts, toParts } from './amounts.js';
-import { addDays, daysFrom } from './dates.js';
+import { addDays, datesBetween, daysFrom } from './dates.js';
+import { byDay } from './history.js';
 import { LIMITS } from './limits.js';
 import { isRunning, runningNamed } from './medicines.js';
 import { dosesOn, versionOn } from './schedule.js';
@@ -58,23 +59,27 @@ const isLongTerm = ({ startDate, endDate, stoppedOn }) =>
   (!stoppedOn && daysFrom(startDate, endDate) + 1 >= LONG_TERM_DAYS);
 
 /** Long-term medicines with three days' stock or less and no next course waiting. */
-export const runningLow = (medicines, takenTotals, { today, days }) =>
-  medicines.flatMap(medicine => {
-    const stock =
-      isRunning(medicine, today) &&
-      isLongTerm(medicine) &&
-      remainingStock(medicine, takenTotals, today);
-    // A long course is usually renewed, so look past its last day.
-    const runsOut =
-      stock &&
-      runOutDate({ ...medicine, endDate: null }, stock, {
-        today,
-        days,
-        horizon: LOW_STOCK_DAYS,
-      });
-    const isRenewed = () =>
-      runningNamed(medicines, medicine.name, today).some(
-        other => other.startDate > medicine.startDate,
-      );
-    return runsOut && !isRenewed() ? [{ medicine, stock, runsOut }] : [];
-  });
+export const runningLow = (medicines, takenTotals, { today, days }) => {
+  // Skips are left out, so the notice cannot come and go while a dose is tapped.
+  const taken = byDay(
+    datesBetween(today, addDays(today, LOW_STOCK_DAYS))
+      .flatMap(date => Object.values(days[date] ?? {}))
+      .filter(mark => mark.status === 'taken'),
+  );
+  const outlook = { today, days: taken, horizon: LOW_STOCK_DAYS };
+  const isRenewed = ({ name, startDate }) =>
+    runningNamed(medicines, name, today).some(one => one.startDate > startDate);
+  return medicines
+    .filter(medicine => isRunning(medicine, today) && isLongTerm(medicine))
+    .map(medicine => ({
+      medicine,
+      stock: remainingStock(medicine, takenTotals, today),
+    }))
+    .filter(
+      ({ medicine, stock }) =>
+        stock &&
+        // A long course is usually renewed, so look past its last day.
+        runOutDate({ ...medicine, endDate: null }, stock, outlook) &&
+        !isRenewed(medicine),
+    );
+};

@@ -1,5 +1,6 @@
 // Schedules in plain words.
 import { shortDate } from './dates.js';
+import { nearestDay } from './medicines.js';
 import { amountIn, versionOn } from './schedule.js';
 import { AS_NEEDED, isStandardSlot } from './slots.js';
 import { formatAmount } from './units.js';
@@ -15,13 +16,6 @@ export const WEEKDAYS = [
   'Friday',
   'Saturday',
 ];
-
-export const SOURCE_LABELS = {
-  pharmacy: 'Pharmacy',
-  qr: 'QR',
-  barcode: 'Barcode',
-  manual: 'Manual',
-};
 
 export const countOf = (count, noun) =>
   `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
@@ -87,14 +81,11 @@ export const describeCourse = ({ startDate, endDate, stoppedOn }, today) => {
 
 /** A medicine's dosage on the day of its course that is nearest to today. */
 export const describeDosage = (medicine, slots, today) => {
-  const [, nearest] = [
-    medicine.startDate,
-    today,
-    medicine.endDate ?? '9',
-  ].sort();
-  const version = versionOn(medicine, nearest);
+  const version = versionOn(medicine, nearestDay(medicine, today));
   if (version) {
     return describePlan(version.plan, slots);
   }
   return medicine.isSupply ? 'No schedule needed' : NEEDS_CONFIRMING;
 };
+
+export const capitalised = words => words[0].toUpperCase() + words.slice(1);
