@@ -1,0 +1,3 @@
+import moment from 'moment-timezone';
+
+export const currentZone = () => moment.tz.guess(true);

@@ -1,0 +1,1 @@
+export const randomUUID = () => window.crypto.randomUUID();

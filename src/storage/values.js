@@ -1,0 +1,73 @@
+// JSON values that carry a format version. Nothing that fails to read is ever
+// taken for empty: the caller gets an error, and so never writes over it.
+import { Refusal } from '../../rules/refusal';
+import {
+  allKeys,
+  readValues,
+  removeValues,
+  writeValue,
+} from '../device/keyValue';
+
+export const FORMAT = 1;
+
+// Android writes a value of over 2 MB without complaint, then cannot read it.
+const MAX_VALUE_BYTES = 2000000;
+
+export class DamagedValue extends Refusal {}
+
+const orRefuse = (promise, message) =>
+  promise.catch(cause => {
+    throw new Refusal(message, { cause });
+  });
+
+const reading = promise =>
+  orRefuse(promise, 'Your record could not be read. Nothing was changed.');
+
+const writing = promise =>
+  orRefuse(
+    promise,
+    'That could not be saved. Check that this device has free space, then try again.',
+  );
+
+const parse = (text, isWhole) => {
+  let value;
+  try {
+    value = JSON.parse(text);
+  } catch {
+    value = null;
+  }
+  if (value?.format > FORMAT) {
+    throw new Refusal(
+      'Your record was saved by a newer version of the app. Update the app to open it.',
+    );
+  }
+  if (value?.format !== FORMAT || !isWhole(value)) {
+    throw new DamagedValue(
+      'Part of your record on this device is damaged. It has been left as it is.',
+    );
+  }
+  return value;
+};
+
+/** The value under each key, or null where none was ever written. */
+export const readAll = async (keys, isWhole = () => true) =>
+  (await reading(readValues(keys))).map(text =>
+    text === null ? null : parse(text, isWhole),
+  );
+
+const isTooLarge = text =>
+  text.length * 3 > MAX_VALUE_BYTES &&
+  new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+
+export const write = async (key, value) => {
+  const text = JSON.stringify({ format: FORMAT, ...value });
+  if (isTooLarge(text)) {
+    throw new Refusal('That could not be saved: one month holds at most 2 MB.');
+  }
+  await writing(writeValue(key, text));
+};
+
+export const keysUnder = async prefix =>
+  (await reading(allKeys())).filter(key => key.startsWith(prefix));
+
+export const remove = keys => writing(removeValues(keys));
