@@ -1,0 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
+import { EmptyState } from './EmptyState';
+
+/** Stands in for a feature that needs an account; `children` say why it does. */
+export const AccountLock = ({ title, children }) => {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="lock-outline"
+      title={title}
+      action={{
+        title: 'Sign in',
+        onPress: () => navigation.navigate('SignIn'),
+      }}
+    >
+      {children}
+    </EmptyState>
+  );
+};

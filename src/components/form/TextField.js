@@ -1,0 +1,46 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput } from 'react-native';
+import { palette } from '../../styles/theme';
+import { FieldFrame, valueStyle } from './FieldFrame';
+
+/** Other props go to the TextInput. */
+export const TextField = ({
+  label,
+  required,
+  error,
+  hint,
+  style,
+  onChange,
+  onBlur,
+  ...props
+}) => {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame {...{ label, required, error, hint, style, focused }}>
+      <TextInput
+        aria-label={label}
+        aria-required={required}
+        aria-invalid={Boolean(error)}
+        placeholderTextColor={palette.muted}
+        autoComplete="off"
+        {...props}
+        onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          onBlur?.();
+        }}
+        style={[
+          valueStyle,
+          props.multiline && styles.tall,
+          props.readOnly && styles.locked,
+        ]}
+      />
+    </FieldFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  tall: { minHeight: 100, textAlignVertical: 'top' },
+  locked: { color: palette.muted },
+});
