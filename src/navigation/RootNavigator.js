@@ -1,0 +1,109 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { Fragment } from 'react';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useDispatch, useSelector } from 'react-redux';
+import { Loading } from '../components/Loading';
+import { QuestionHost } from '../components/modals/ask';
+import { ToastHost } from '../components/toast';
+import {
+  selectNotebookError,
+  selectNotebookLoaded,
+} from '../redux/slices/notebookSlice';
+import { selectSession } from '../redux/slices/sessionSlice';
+import { loadNotebook } from '../redux/thunks/notebook';
+import { restoreSession } from '../redux/thunks/session';
+import { WelcomeScreen } from '../screens/entry/WelcomeScreen';
+import { accountRoutes, signInRoutes } from '../screens/patient/account/routes';
+import { barcodeRoutes } from '../screens/patient/barcode/routes';
+import { meRoutes } from '../screens/patient/me/routes';
+import { medicineRoutes } from '../screens/patient/medicines/routes';
+import { prescriptionRoutes } from '../screens/patient/prescriptions/routes';
+import { ReminderHost } from '../screens/patient/reminders/ReminderHost';
+import { reminderRoutes } from '../screens/patient/reminders/routes';
+import { sharingRoutes } from '../screens/patient/sharing/routes';
+import { statementRoutes } from '../screens/patient/statement/routes';
+import { publishRoutes } from '../screens/staff/publish/routes';
+import { queueRoutes } from '../screens/staff/queue/routes';
+import { sharedRecordRoutes } from '../screens/staff/sharedRecord/routes';
+import { frontOnly } from './frontOnly';
+import { PatientTabs, StaffTabs } from './Tabs';
+
+const Stack = createStackNavigator();
+
+const PatientHome = () => (
+  <>
+    <PatientTabs />
+    <ReminderHost />
+  </>
+);
+
+const ROUTES = {
+  entry: { Welcome: WelcomeScreen, ...signInRoutes },
+  patient: {
+    Tabs: PatientHome,
+    ...medicineRoutes,
+    ...meRoutes,
+    ...reminderRoutes,
+    ...barcodeRoutes,
+    ...statementRoutes,
+    ...prescriptionRoutes,
+    ...sharingRoutes,
+    ...accountRoutes,
+    ...signInRoutes,
+  },
+  staff: {
+    Tabs: StaffTabs,
+    ...queueRoutes,
+    ...sharedRecordRoutes,
+    ...publishRoutes,
+  },
+};
+
+const Waiting = props => (
+  <SafeAreaView style={styles.waiting}>
+    <Loading {...props} />
+  </SafeAreaView>
+);
+
+/** Which screens exist depends on who is signed in. */
+export const RootNavigator = () => {
+  const dispatch = useDispatch();
+  const { restored, error, owner, account } = useSelector(selectSession);
+  const loaded = useSelector(selectNotebookLoaded);
+  const notebookError = useSelector(selectNotebookError);
+
+  if (!restored) {
+    return <Waiting error={error} retry={() => dispatch(restoreSession())} />;
+  }
+  if (owner && !loaded) {
+    return (
+      <Waiting error={notebookError} retry={() => dispatch(loadNotebook())} />
+    );
+  }
+
+  const side = owner ? 'patient' : (account?.role ?? 'entry');
+  // The key drops every screen, question and toast when the person changes.
+  return (
+    <Fragment key={owner ?? account?.id}>
+      <NavigationContainer documentTitle={{ enabled: false }}>
+        <Stack.Navigator
+          screenLayout={frontOnly}
+          screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        >
+          {Object.entries(ROUTES[side]).map(([name, component]) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <QuestionHost />
+      <ToastHost />
+    </Fragment>
+  );
+};
+
+const styles = StyleSheet.create({
+  waiting: { flex: 1, padding: 16 },
+  card: { flex: 1 },
+});

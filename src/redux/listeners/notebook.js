@@ -1,0 +1,23 @@
+import { watchNotebooks } from '../../storage/notebook';
+import { appForegrounded } from '../slices/deviceSlice';
+import { recordsStored } from '../slices/notebookSlice';
+import { selectOwner } from '../slices/sessionSlice';
+import { loadNotebook } from '../thunks/notebook';
+
+/** Keeps the store's view in step with the stored notebook. */
+export const startNotebookListeners = (listen, { dispatch, getState }) => {
+  listen({
+    predicate: (action, state, before) =>
+      selectOwner(state) !== null &&
+      (selectOwner(state) !== selectOwner(before) ||
+        appForegrounded.match(action) ||
+        (recordsStored.match(action) && action.payload.recounted)),
+    effect: () => dispatch(loadNotebook()),
+  });
+
+  return watchNotebooks(news => {
+    if (news.owner === selectOwner(getState())) {
+      dispatch(recordsStored(news));
+    }
+  });
+};

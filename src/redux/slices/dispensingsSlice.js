@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const dispensingsSlice = createSlice({
+  name: 'dispensings',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const prescriptionsSlice = createSlice({
+  name: 'prescriptions',
+  initialState: {},
+  reducers: {},
+});

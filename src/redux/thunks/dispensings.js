@@ -1,0 +1,1 @@
+export const pullDispensings = () => async () => {};

@@ -1,0 +1,2 @@
+export const accountRoutes = {};
+export const signInRoutes = {};

@@ -1,0 +1,3 @@
+import { AllergiesScreen } from './AllergiesScreen';
+
+export const meRoutes = { Allergies: AllergiesScreen };

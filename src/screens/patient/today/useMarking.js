@@ -1,0 +1,62 @@
+import { useDispatch } from 'react-redux';
+import { formatDate, localDate } from '../../../../rules/dates';
+import { isTooEarly } from '../../../../rules/dayPlan';
+import { countOf } from '../../../../rules/wording';
+import { ask } from '../../../components/modals/ask';
+import { toast, toastError } from '../../../components/toast';
+import {
+  cycleDose,
+  logIntake,
+  takeDoses,
+  undoMarks,
+  unmarkDose,
+} from '../../../redux/thunks/doses';
+
+/** Today's ways to mark. Each says what it did and offers Undo. */
+export const useMarking = view => {
+  const dispatch = useDispatch();
+
+  const mark = (action, describe) =>
+    dispatch(action).then(
+      changes => toast(describe(changes), () => dispatch(undoMarks(changes))),
+      toastError,
+    );
+
+  const isMeant = (date, slot) => {
+    const isToday = date === localDate(view.now, view.zone);
+    return (
+      !isTooEarly(date, slot, view) ||
+      ask({
+        icon: 'clock-alert-outline',
+        title: 'This dose is not due yet',
+        message: isToday
+          ? `This is the coming ${slot.label.toLowerCase()} dose, at ${slot.time}. It is not last night's.`
+          : `It is for ${formatDate(date, 'dddd D MMMM')}, not for today.`,
+        yes: 'Mark taken',
+      })
+    );
+  };
+
+  return {
+    cycle: async (dose, slot) => {
+      if (dose.status !== 'unmarked' || (await isMeant(dose.date, slot))) {
+        await mark(
+          cycleDose(dose),
+          ([{ after }]) => `${dose.medicine.name}: ${after.status}`,
+        );
+      }
+    },
+    takeAll: async ({ date, slot, doses }) => {
+      if (await isMeant(date, slot)) {
+        await mark(
+          takeDoses(doses),
+          changes => `${slot.label}: ${countOf(changes.length, 'dose')} taken`,
+        );
+      }
+    },
+    log: (offer, medicine) =>
+      mark(logIntake(offer), () => `${medicine.name}: taken`),
+    remove: (intake, medicine) =>
+      mark(unmarkDose(intake), () => `${medicine.name}: intake removed`),
+  };
+};
