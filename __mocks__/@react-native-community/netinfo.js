@@ -1,0 +1,16 @@
+const listeners = new Set();
+let isConnected = true;
+
+export const setConnected = connected => {
+  isConnected = connected;
+  listeners.forEach(listener => listener({ isConnected }));
+};
+
+export default {
+  configure: () => {},
+  addEventListener: listener => {
+    listeners.add(listener);
+    listener({ isConnected });
+    return () => listeners.delete(listener);
+  },
+};

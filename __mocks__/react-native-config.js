@@ -1,0 +1,2 @@
+// A closed port on this machine, so that no test reaches a server by accident.
+export default { SERVER_URL: 'http://127.0.0.1:9' };

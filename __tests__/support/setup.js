@@ -1,0 +1,33 @@
+// The app's own device files run as on a phone. Only the native libraries
+// beneath them are replaced, here and in the top-level __mocks__ folder.
+import 'react-native-gesture-handler/jestSetup';
+import { phoneStorage } from '@react-native-async-storage/async-storage';
+import { setConnected } from '@react-native-community/netinfo';
+import { setZone } from 'expo-localization';
+
+jest.mock('expo-localization', () => {
+  let timeZone;
+  return {
+    getCalendars: () => [{ timeZone }],
+    setZone: zone => (timeZone = zone),
+  };
+});
+jest.mock('expo-crypto', () => ({ randomUUID: require('crypto').randomUUID }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-reanimated', () =>
+  require('react-native-reanimated/mock'),
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+beforeEach(() => {
+  phoneStorage.reset();
+  setZone('Asia/Tokyo');
+  setConnected(true);
+});
