@@ -42,6 +42,11 @@ const apiHeaders = (req, res, next) => {
   next();
 };
 
+const parseJson = express.json({ limit: LIMITS.jsonBodyBytes });
+
+const jsonBodies = (req, res, next) =>
+  req.method === 'GET' ? next() : parseJson(req, res, next);
+
 /** `now` gives the time in milliseconds; `log` is a pino logger. */
 export const createApp = ({ db, now, settings, log }) => {
   const users = userStore({ db, now });
@@ -60,7 +65,7 @@ export const createApp = ({ db, now, settings, log }) => {
     express.Router().use(
       logRequests(log),
       apiHeaders,
-      express.json({ limit: LIMITS.jsonBodyBytes }),
+      jsonBodies,
       RESOURCES.map(routes => routes(context)),
       noSuchRoute,
     ),

@@ -16,7 +16,10 @@ runCommand(async () => {
       `${db.name} holds the sample accounts of "npm start". Set DATA_DIR to another folder.`,
     );
   }
-  const log = pino(pino.destination({ sync: false }));
+  // A write for each line would cost more than a product lookup does.
+  const log = pino(
+    pino.destination({ sync: false, minLength: 8192, periodicFlush: 100 }),
+  );
   const { server, url } = await listen(settings.port, settings.host);
   server.on('request', createApp({ db, now: Date.now, settings, log }));
   stopOnSignal(server, db);
