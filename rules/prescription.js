@@ -1,0 +1,108 @@
+// What a prescription request holds, for the form and the server.
+import * as z from 'zod';
+import { instantAt, localDate, localTime, MINUTE, shortDate } from './dates.js';
+import * as field from './fields.js';
+import { LIMITS } from './limits.js';
+import { STATUSES } from './requestStatus.js';
+
+export const PHOTOS = { most: 3, longEdge: 2000, bytes: 3 * 1024 * 1024 };
+
+export const PHOTO_COUNT = `Add 1 to ${PHOTOS.most} photos of the prescription.`;
+export const PHOTO_TOO_LARGE = `A photo can be at most ${PHOTOS.bytes / 2 ** 20} MB.`;
+
+/** The size at which a picture is sent. A small one is never enlarged. */
+export const sizeToSend = ({ width, height }) => {
+  const scale = Math.min(1, PHOTOS.longEdge / Math.max(width, height));
+  const scaled = length => Math.max(1, Math.round(length * scale));
+  return { width: scaled(width), height: scaled(height) };
+};
+
+const PHARMACY = 'Choose a pharmacy.';
+const REASON = 'Enter the reason. The patient will read it.';
+
+const shortText = field.text(LIMITS.requestNote);
+
+// A multipart form turns each line break into two characters.
+const note = z
+  .string()
+  .overwrite(text => text.replace(/\r\n/g, '\n'))
+  .trim()
+  .pipe(shortText);
+
+const photos = z
+  .array(z.any(), PHOTO_COUNT)
+  .min(1, PHOTO_COUNT)
+  .max(PHOTOS.most, PHOTO_COUNT);
+
+export const rejectReason = z
+  .string(REASON)
+  .trim()
+  .min(1, REASON)
+  .pipe(shortText);
+
+/** An upload's parts, which arrive as text. */
+export const uploadSchema = z.object({
+  id: z.uuid('The id of a request must be a UUID.'),
+  images: photos,
+  pharmacyId: z.string(PHARMACY).min(1, PHARMACY),
+  pickupAt: z
+    .string()
+    .regex(/^\d+$/, 'Give the pickup time in milliseconds since 1970.')
+    .transform(Number)
+    .pipe(field.instant)
+    .default(null),
+  note: note.default(''),
+});
+
+export const statusChangeSchema = z.discriminatedUnion(
+  'status',
+  [
+    z.object({ status: z.literal('rejected'), reason: rejectReason }),
+    z.object({ status: z.enum(STATUSES).exclude(['rejected']) }),
+  ],
+  'That is not a status.',
+);
+
+const pickup = (now, zone) =>
+  z
+    .discriminatedUnion('when', [
+      z.object({ when: z.literal('soon') }),
+      z.object({ when: z.literal('at'), date: field.date, time: field.time }),
+    ])
+    .transform(({ when, date, time }) =>
+      when === 'at' ? instantAt(date, time, zone) : null,
+    )
+    .pipe(
+      z.custom(at => at === null || at > now - MINUTE, {
+        path: ['time'],
+        error: 'That time has passed. Choose a later one.',
+      }),
+    );
+
+/** Reads the form into { photos, pharmacyId, pharmacyName, pickupAt, note }. */
+export const requestFormSchema = (now, zone) =>
+  z
+    .object({
+      photos,
+      pharmacy: z.object({ id: z.string(), name: z.string() }, PHARMACY),
+      pickup: pickup(now, zone),
+      note,
+    })
+    .transform(({ pharmacy, pickup: pickupAt, ...rest }) => ({
+      ...rest,
+      pharmacyId: pharmacy.id,
+      pharmacyName: pharmacy.name,
+      pickupAt,
+    }));
+
+/** "Today, 14:30" or "3 Feb, 09:00". */
+export const describeMoment = (instant, zone, today) => {
+  const date = localDate(instant, zone);
+  const day = date === today ? 'Today' : shortDate(date, today);
+  return `${day}, ${localTime(instant, zone)}`;
+};
+
+export const WHEN_READY = 'As soon as it is ready';
+
+export const describePickup = ({ pickupAt }, zone, today) =>
+  pickupAt === null ? WHEN_READY : describeMoment(pickupAt, zone, today);
