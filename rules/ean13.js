@@ -58,10 +58,14 @@ export const readTypedCode = typed => {
   return code;
 };
 
-/**
- * The same for a scanner's report, whose `type` is 'ean-13', 'upc-a', 'ean-8',
- * 'qr' or another. A UPC-A is an EAN-13 with its leading 0 left out.
- */
+// A UPC-A is an EAN-13 with its leading 0 left out.
+const scannedDigits = ({ type, value }) =>
+  type === 'upc-a' && value?.length === 12 ? `0${value}` : value;
+
+export const isProductBarcode = scanned =>
+  scanned.type !== 'qr' && isEan13(scannedDigits(scanned));
+
+/** As readTypedCode, for a scanner's report: `type` is 'ean-13', 'upc-a', 'ean-8', 'qr' or another. */
 export const readScannedCode = ({ type, value }) => {
   if (type === 'qr') {
     throw new Refusal(QR_NOT_BARCODE);
@@ -71,9 +75,7 @@ export const readScannedCode = ({ type, value }) => {
       `This is not a 13-digit product barcode. Look for one on the box, ${MANUALLY}`,
     );
   }
-  return readTypedCode(
-    type === 'upc-a' && value.length === 12 ? `0${value}` : value,
-  );
+  return readTypedCode(scannedDigits({ type, value }));
 };
 
 /** For a valid code that the product master lacks: a hint, or null. */
