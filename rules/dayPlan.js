@@ -28,9 +28,9 @@ export const slotsOn = (date, { medicines, slots, days, now, zone }) => {
     const inSlot = doses
       .filter(dose => dose.slot === id)
       .map(dose => ({
-        ...dose,
         medicine: medicineById.get(dose.medicineId),
         overdue: isOverdue(dose, dueAt, now),
+        ...dose,
       }));
     return { date, slot, doses: inSlot.sort(byName) };
   });

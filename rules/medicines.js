@@ -15,7 +15,8 @@ export const medicinesFrom = records => {
   for (const record of records) {
     if (record.kind === 'medicine') {
       const parts = { versions: [], packs: [], hiddenOn: null, remind: true };
-      medicines.set(record.id, { ...record, ...parts });
+      // Several times faster than spreading, and every launch runs it.
+      medicines.set(record.id, Object.assign({}, record, parts));
     }
   }
   for (const record of records) {

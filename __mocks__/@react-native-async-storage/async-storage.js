@@ -2,12 +2,12 @@
 // atomic, and failures on demand.
 const MB = 1024 * 1024;
 const DATABASE_BYTES = 100 * MB;
-const READABLE_VALUE_BYTES = 2 * MB;
 
 const values = new Map();
 const calls = {};
 const failing = {};
 let used;
+let readable;
 
 export const phoneStorage = {
   values,
@@ -18,7 +18,8 @@ export const phoneStorage = {
     failing[kind] = { from: calls[kind] + nth, times };
   },
   heal: () => Object.assign(failing, { read: null, write: null }),
-  reset: () => {
+  reset: ({ readableValueBytes = 2 * MB } = {}) => {
+    readable = readableValueBytes;
     values.clear();
     used = 0;
     Object.assign(calls, { read: 0, write: 0, bytes: 0 });
@@ -38,7 +39,7 @@ const sizeOf = value => Buffer.byteLength(value ?? '');
 
 const valueOf = key => {
   const size = sizeOf(values.get(key));
-  if (size > READABLE_VALUE_BYTES) {
+  if (size > readable) {
     throw new Error('Row too big to fit into CursorWindow');
   }
   calls.bytes += size;

@@ -54,13 +54,14 @@ export const openNotebook = owner => {
         ...index.open,
       ]);
       const taken = { ...index.taken };
-      open.forEach(page => addTaken(taken, page));
-      // Tidying only speeds up the next launch, so a full disk must not stop this one.
-      await shelf.tidy(index, open).catch(() => {});
+      open.forEach(page => addTaken(taken, page.head.taken));
       const medicines = open.filter((_, n) =>
         index.open[n].startsWith(MEDICINE),
       );
-      return { records: [settings, ...medicines].flatMap(recordsIn), taken };
+      const records = [settings, ...medicines].flatMap(recordsIn);
+      // Tidying only speeds up the next launch, so a full disk must not stop this one.
+      await shelf.tidy(index, open, records).catch(() => {});
+      return { records, taken };
     });
 
   /** Marks and notes as { date: { id: record } }, for every date in the range. */
@@ -110,7 +111,7 @@ export const openNotebook = owner => {
         for (const page of pages) {
           await shelf.writePage(page.name, page.after);
           page.changed.forEach(record => news.records.push(record));
-          addTaken(news.takenChange, { taken: page.takenChange });
+          addTaken(news.takenChange, page.takenChange);
         }
       } finally {
         if (news.records.length > 0 || recounted) {

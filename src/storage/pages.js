@@ -1,10 +1,12 @@
-// A page is one stored value: { format, groups: { name: [row] } }. A month's
-// page has a group for each date; other pages have one group. A medicine and
-// its parts share a page, so a change to it is one write.
+// A page is one stored value, with a line of rows for each group that its head
+// names. A month's page has a group for each date, so a mark costs one day's
+// parsing; other pages have one group. A medicine and its parts share a page,
+// so a change to it is one write.
 import { toParts } from '../../rules/amounts';
 import { monthOf } from '../../rules/dates';
-import { markRecord } from '../../rules/records';
+import { markId } from '../../rules/records';
 import { totalKey } from '../../rules/stock';
+import { parseLine } from './values';
 
 export const SETTINGS = 'settings';
 export const MONTH = 'month/';
@@ -44,30 +46,39 @@ const fromRow = (row, date) => {
   if (!Array.isArray(row)) {
     return row;
   }
-  const mark = markRecord({
-    date,
+  const mark = {
+    kind: 'mark',
+    id: '',
+    deleted: false,
     medicineId: row[0],
+    date,
+    slot: row[4],
     status: row[1],
+    markedAt: row[5],
     amount: row[2],
     unit: row[3],
-    slot: row[4],
-    markedAt: row[5],
-  });
-  mark.updatedAt = row[6];
-  mark.deviceId = row[7];
-  mark.unsent = row[8] === 1;
+    updatedAt: row[6],
+    deviceId: row[7],
+    unsent: row[8] === 1,
+  };
+  mark.id = markId(mark);
   return mark;
 };
 
-export const emptyPage = () => ({ groups: {} });
+export const emptyPage = () => ({ head: { groups: [], taken: {} }, lines: [] });
 
-export const isWholePage = ({ groups }) =>
-  Boolean(groups) && Object.values(groups).every(Array.isArray);
+export const isWholePage = ({ groups, taken }, lines) =>
+  Boolean(taken) &&
+  groups?.length === lines.length &&
+  lines.every(line => line.endsWith(']'));
+
+const rowsOf = ({ head, lines }, group) =>
+  parseLine(lines[head.groups.indexOf(group)] ?? '[]');
 
 /** One group's records by id. */
 export const groupIn = (page, group) => {
   const records = {};
-  for (const row of page.groups[group] ?? []) {
+  for (const row of rowsOf(page, group)) {
     const record = fromRow(row, group);
     records[record.id] = record;
   }
@@ -75,8 +86,8 @@ export const groupIn = (page, group) => {
 };
 
 export const recordsIn = page =>
-  Object.entries(page.groups).flatMap(([group, rows]) =>
-    rows.map(row => fromRow(row, group)),
+  page.head.groups.flatMap(group =>
+    rowsOf(page, group).map(row => fromRow(row, group)),
   );
 
 const addRow = (totals, row, sign) => {
@@ -86,9 +97,9 @@ const addRow = (totals, row, sign) => {
   }
 };
 
-/** Adds what a page's marks say was taken to `totals`, or with a sign of -1 takes it off. */
-export const addTaken = (totals, page, sign = 1) => {
-  for (const [key, parts] of Object.entries(page.taken ?? {})) {
+/** Adds taken totals to `totals`, or with a sign of -1 takes them off. */
+export const addTaken = (totals, taken, sign = 1) => {
+  for (const [key, parts] of Object.entries(taken)) {
     totals[key] = (totals[key] ?? 0) + sign * parts;
   }
 };
@@ -113,10 +124,15 @@ export const changePage = (page, refs, change) => {
       changed.push(record);
     }
   }
-  const after = { groups: { ...page.groups }, taken: { ...takenChange } };
-  addTaken(after.taken, page);
-  for (const [name, records] of Object.entries(groups)) {
-    after.groups[name] = Object.values(records).map(toRow);
-  }
-  return { after, changed, takenChange };
+  const head = {
+    groups: [...new Set([...page.head.groups, ...Object.keys(groups)])],
+    taken: { ...page.head.taken },
+  };
+  addTaken(head.taken, takenChange);
+  const lines = head.groups.map((name, n) =>
+    groups[name]
+      ? JSON.stringify(Object.values(groups[name]).map(toRow))
+      : page.lines[n],
+  );
+  return { after: { head, lines }, changed, takenChange };
 };

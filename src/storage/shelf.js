@@ -7,7 +7,6 @@
 // writes loses nothing. The index can always be rebuilt from the pages.
 import { addDays, localDate, monthOf } from '../../rules/dates';
 import { LIMITS } from '../../rules/limits';
-import { medicinesFrom } from '../../rules/medicines';
 import { GUEST } from './deviceState';
 import {
   addTaken,
@@ -15,6 +14,7 @@ import {
   isWholePage,
   MEDICINE,
   MONTH,
+  pageNameOf,
   recordsIn,
 } from './pages';
 import { DamagedValue, keysUnder, readAll, remove, write } from './values';
@@ -28,10 +28,12 @@ const roughlyToday = () => localDate(Date.now(), 'UTC');
 // Doses can be marked ahead, so a stopped medicine may have marks after its end.
 const SHELVE_AFTER_DAYS = RECENT_DAYS + LIMITS.daysAhead + 2;
 
-const isLongOver = page => {
-  const [medicine] = medicinesFrom(recordsIn(page));
-  const end = medicine?.deleted ? medicine.deletedOn : medicine?.endDate;
-  return Boolean(end) && end < addDays(roughlyToday(), -SHELVE_AFTER_DAYS);
+/** The page names of those medicines among some records that are long over. */
+const longOver = records => {
+  const limit = addDays(roughlyToday(), -SHELVE_AFTER_DAYS);
+  return records
+    .filter(({ deletedOn, endDate }) => (deletedOn ?? endDate ?? limit) < limit)
+    .map(pageNameOf);
 };
 
 const isMonth = name => name.startsWith(MONTH);
@@ -69,7 +71,9 @@ export const openShelf = owner => {
 
   const readIndex = async () => {
     try {
-      return (await readAll([indexKey], isWholeIndex))[0] ?? rebuiltIndex();
+      return (
+        (await readAll([indexKey], isWholeIndex))[0]?.head ?? rebuiltIndex()
+      );
     } catch (error) {
       if (error instanceof DamagedValue) {
         return rebuiltIndex();
@@ -78,7 +82,7 @@ export const openShelf = owner => {
     }
   };
 
-  const writeIndex = index => write(indexKey, index);
+  const writeIndex = index => write(indexKey, { head: index });
 
   /**
    * Flags pages, each { name, before, after }, that are about to be written.
@@ -87,17 +91,17 @@ export const openShelf = owner => {
   const flag = async pages => {
     const stored = await readIndex();
     const isInUse = ({ name, after }) =>
-      isMonth(name) || (isMedicine(name) && !isLongOver(after));
+      isMonth(name) || (isMedicine(name) && !longOver(recordsIn(after)).length);
     const toOpen = ({ open }) =>
       pages.filter(page => !open.includes(page.name) && isInUse(page));
     const recount = toOpen(stored).some(
-      ({ name, before }) => isMedicine(name) && recordsIn(before).length > 0,
+      ({ name, before }) => isMedicine(name) && before.lines.length > 0,
     );
     const index = recount ? await rebuiltIndex() : stored;
     const opening = toOpen(index);
     for (const { name, before } of opening) {
       index.open.push(name);
-      addTaken(index.taken, before, -1);
+      addTaken(index.taken, before.head.taken, -1);
     }
     const names = pages.map(({ name }) => name);
     const unsent = withUnsent(stored.unsent, names);
@@ -108,15 +112,14 @@ export const openShelf = owner => {
   };
 
   /** Closes other months than this one, and medicines that are long over. */
-  const tidy = async (index, openPages) => {
+  const tidy = async (index, openPages, records) => {
+    const over = longOver(records);
     const thisMonth = MONTH + monthOf(roughlyToday());
     const totals = { ...index.taken };
     const open = index.open.filter((name, n) => {
-      const stays = isMonth(name)
-        ? name === thisMonth
-        : !isLongOver(openPages[n]);
+      const stays = isMonth(name) ? name === thisMonth : !over.includes(name);
       if (!stays) {
-        addTaken(totals, openPages[n]);
+        addTaken(totals, openPages[n].head.taken);
       }
       return stays;
     });

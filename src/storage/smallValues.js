@@ -3,7 +3,8 @@ import { readAll, remove, write } from './values';
 
 /** Named values under a key prefix, for state that is neither synced nor backed up. */
 export const smallValues = prefix => {
-  const read = async name => (await readAll([prefix + name]))[0]?.value ?? null;
+  const read = async name =>
+    (await readAll([prefix + name]))[0]?.head.value ?? null;
 
   /** Stores what `change` makes of the value, and returns it. Null removes it. */
   const update = (name, change) =>
@@ -12,7 +13,9 @@ export const smallValues = prefix => {
       const value = change(before);
       if (value !== before) {
         const key = prefix + name;
-        await (value === null ? remove([key]) : write(key, { value }));
+        await (value === null
+          ? remove([key])
+          : write(key, { head: { value } }));
       }
       return value;
     });

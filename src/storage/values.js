@@ -1,4 +1,5 @@
-// JSON values that carry a format version. Nothing that fails to read is ever
+// A stored value is JSON Lines: a head that carries the format version, then
+// any lines that are parsed only when wanted. Nothing that fails to read is ever
 // taken for empty: the caller gets an error, and so never writes over it.
 import { Refusal } from '../../rules/refusal';
 import {
@@ -8,7 +9,7 @@ import {
   writeValue,
 } from '../device/keyValue';
 
-export const FORMAT = 1;
+const FORMAT = 1;
 
 // Android writes a value of over 2 MB without complaint, then cannot read it.
 const MAX_VALUE_BYTES = 2000000;
@@ -29,27 +30,34 @@ const writing = promise =>
     'That could not be saved. Check that this device has free space, then try again.',
   );
 
-const parse = (text, isWhole) => {
-  let value;
+const damaged = () =>
+  new DamagedValue(
+    'Part of your record on this device is damaged. It has been left as it is.',
+  );
+
+export const parseLine = line => {
   try {
-    value = JSON.parse(text);
+    return JSON.parse(line);
   } catch {
-    value = null;
+    throw damaged();
   }
-  if (value?.format > FORMAT) {
+};
+
+const parse = (text, isWhole) => {
+  const lines = text.split('\n');
+  const head = parseLine(lines.shift());
+  if (head?.format > FORMAT) {
     throw new Refusal(
       'Your record was saved by a newer version of the app. Update the app to open it.',
     );
   }
-  if (value?.format !== FORMAT || !isWhole(value)) {
-    throw new DamagedValue(
-      'Part of your record on this device is damaged. It has been left as it is.',
-    );
+  if (head?.format !== FORMAT || !isWhole(head, lines)) {
+    throw damaged();
   }
-  return value;
+  return { head, lines };
 };
 
-/** The value under each key, or null where none was ever written. */
+/** The { head, lines } under each key, or null where none was ever written. */
 export const readAll = async (keys, isWhole = () => true) =>
   (await reading(readValues(keys))).map(text =>
     text === null ? null : parse(text, isWhole),
@@ -59,8 +67,10 @@ const isTooLarge = text =>
   text.length * 3 > MAX_VALUE_BYTES &&
   new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
 
-export const write = async (key, value) => {
-  const text = JSON.stringify({ format: FORMAT, ...value });
+export const write = async (key, { head, lines = [] }) => {
+  const text = [JSON.stringify({ format: FORMAT, ...head }), ...lines].join(
+    '\n',
+  );
   if (isTooLarge(text)) {
     throw new Refusal('That could not be saved: one month holds at most 2 MB.');
   }
