@@ -17,20 +17,34 @@ export const test = base.extend({
 
   baseURL: ({ standIn }, provide) => provide(standIn.url),
 
-  /** Fails the test if the app throws, or contacts any host but its own. */
-  context: async ({ context }, provide) => {
+  /** `watch(context)` fails the test if the app throws there, or contacts any host but its own. */
+  watch: async ({ browserName: _ }, provide) => {
     const faults = [];
-    context.on('weberror', fault => faults.push(fault.error().stack));
-    context.on('request', request => {
-      const { protocol, hostname } = new URL(request.url());
-      if (
-        protocol.startsWith('http') &&
-        !['127.0.0.1', 'localhost'].includes(hostname)
-      ) {
-        faults.push(`Request to ${hostname}`);
-      }
-    });
-    await provide(context);
+    await provide(context =>
+      context
+        .on('weberror', fault => faults.push(fault.error().stack))
+        .on('request', request => {
+          const { protocol, hostname } = new URL(request.url());
+          if (
+            protocol.startsWith('http') &&
+            !['127.0.0.1', 'localhost'].includes(hostname)
+          ) {
+            faults.push(`Request to ${hostname}`);
+          }
+        }),
+    );
     expect(faults).toEqual([]);
+  },
+
+  context: ({ context, watch }, provide) => provide(watch(context)),
+
+  /** `await anotherPage()` is a second device: it shares nothing with `page` but the server. */
+  anotherPage: async ({ browser, watch }, provide) => {
+    const contexts = [];
+    await provide(async () => {
+      contexts.push(watch(await browser.newContext()));
+      return contexts.at(-1).newPage();
+    });
+    await Promise.all(contexts.map(context => context.close()));
   },
 });

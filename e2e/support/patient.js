@@ -71,3 +71,17 @@ export const openMedicine = async (page, name) => {
   await openTab(page, 'Medicines');
   await button(page, new RegExp(`^${name}\\. `)).click();
 };
+
+/** Presses a button that saves a file, and resolves to the file's path. */
+export const download = async (page, name) => {
+  const saving = page.waitForEvent('download');
+  await button(page, name).click();
+  return (await saving).path();
+};
+
+/** On Me, picks a path or { name, mimeType, buffer } as the backup to restore. */
+export const chooseBackup = async (page, file) => {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Restore from backup').click();
+  await (await choosing).setFiles(file);
+};
