@@ -4,6 +4,7 @@ import { withoutSeparators } from './ean13.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { characterCount } from './text.js';
+import { NOT_A_DATE, readTypedDate } from './typedDate.js';
 
 export const SHORTEST_PASSWORD = 8;
 
@@ -43,4 +44,17 @@ export const signInSchema = z.object({
   password: password.min(1, PASSWORD),
 });
 
-export const memberLinkSchema = z.object({ memberNo, birthDate: field.date });
+const birthDate = z
+  .string(NOT_A_DATE)
+  .transform(readTypedDate)
+  .pipe(z.string(NOT_A_DATE))
+  .pipe(field.date);
+
+export const memberLinkSchema = z.object({ memberNo, birthDate });
+
+/**
+ * A token is renewed once a tenth of its life has passed. A clock that is far
+ * behind cannot tell, so it renews too.
+ */
+export const isRenewalDue = ({ iat, exp }, now) =>
+  Math.abs(now / 1000 - iat) > (exp - iat) / 10;

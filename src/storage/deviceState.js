@@ -13,3 +13,13 @@ export const readDeviceId = () => deviceState.update('id', id => id ?? newId());
 export const readOwner = () => deviceState.read('owner');
 
 export const writeOwner = owner => deviceState.update('owner', () => owner);
+
+/** Deleted accounts whose notebooks may not be wholly gone yet. */
+export const readDeletedOwners = async () =>
+  (await deviceState.read('deletedOwners')) ?? [];
+
+export const addDeletedOwner = owner =>
+  deviceState.update('deletedOwners', owners => [...(owners ?? []), owner]);
+
+export const clearDeletedOwners = () =>
+  deviceState.update('deletedOwners', () => null);

@@ -1,9 +1,22 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice } from '@reduxjs/toolkit';
+import { GUEST } from '../../storage/deviceState';
 
 export const sessionSlice = createSlice({
   name: 'session',
-  // `owner` is whose notebook is open; it is null on Welcome and for staff.
-  initialState: { restored: false, error: null, owner: null, account: null },
+  initialState: {
+    restored: false,
+    error: null,
+    // Whose notebook is open; null on Welcome and for staff.
+    owner: null,
+    // The profile, while signed in.
+    account: null,
+    // The stored session's stage and email address, also while not signed in.
+    stage: null,
+    email: null,
+    // Where to take the user next: { screen }, or a saved { navigationState }.
+    landing: null,
+    idVisit: { busy: false, error: null },
+  },
   reducers: {
     sessionChanged: (state, { payload }) => ({
       ...state,
@@ -14,14 +27,37 @@ export const sessionSlice = createSlice({
     sessionUnreadable: (state, { payload }) => {
       state.error = payload;
     },
+    landingChanged: (state, { payload }) => {
+      state.landing = payload;
+    },
+    idVisitChanged: (state, { payload }) => {
+      state.idVisit = { busy: false, error: null, ...payload };
+    },
   },
   selectors: {
     selectSession: state => state,
     selectOwner: state => state.owner,
     selectAccount: state => state.account,
+    selectIdVisit: state => state.idVisit,
+    /** An account's notebook is open, but it has to sign in again. */
+    selectLapsed: ({ owner, account }) =>
+      !account && owner !== null && owner !== GUEST,
   },
 });
 
-export const { sessionChanged, sessionUnreadable } = sessionSlice.actions;
-export const { selectSession, selectOwner, selectAccount } =
-  sessionSlice.selectors;
+/** Carries { owner }. Features that keep files for a notebook remove them on this. */
+export const notebookWiped = createAction('session/notebookWiped');
+
+export const {
+  sessionChanged,
+  sessionUnreadable,
+  landingChanged,
+  idVisitChanged,
+} = sessionSlice.actions;
+export const {
+  selectSession,
+  selectOwner,
+  selectAccount,
+  selectIdVisit,
+  selectLapsed,
+} = sessionSlice.selectors;
