@@ -1,2 +1,2 @@
 // A closed port on this machine, so that no test reaches a server by accident.
-export default { SERVER_URL: 'http://127.0.0.1:9' };
+export default { SERVER_URL: 'https://127.0.0.1:9' };

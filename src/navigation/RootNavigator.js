@@ -1,5 +1,3 @@
-import { NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -11,9 +9,10 @@ import {
   selectNotebookError,
   selectNotebookLoaded,
 } from '../redux/slices/notebookSlice';
-import { selectSession } from '../redux/slices/sessionSlice';
+import { isJoinOpen, selectSession } from '../redux/slices/sessionSlice';
 import { loadNotebook } from '../redux/thunks/notebook';
 import { restoreSession } from '../redux/thunks/session';
+import { JoinScreen } from '../screens/entry/JoinScreen';
 import { WelcomeScreen } from '../screens/entry/WelcomeScreen';
 import { accountRoutes, signInRoutes } from '../screens/patient/account/routes';
 import { barcodeRoutes } from '../screens/patient/barcode/routes';
@@ -27,10 +26,8 @@ import { statementRoutes } from '../screens/patient/statement/routes';
 import { publishRoutes } from '../screens/staff/publish/routes';
 import { queueRoutes } from '../screens/staff/queue/routes';
 import { sharedRecordRoutes } from '../screens/staff/sharedRecord/routes';
-import { frontOnly } from './frontOnly';
+import { Navigator } from './Navigator';
 import { PatientTabs, StaffTabs } from './Tabs';
-
-const Stack = createStackNavigator();
 
 const PatientHome = () => (
   <>
@@ -39,26 +36,35 @@ const PatientHome = () => (
   </>
 );
 
+const notebookRoutes = {
+  Tabs: PatientHome,
+  ...medicineRoutes,
+  ...meRoutes,
+  ...reminderRoutes,
+  ...barcodeRoutes,
+  ...statementRoutes,
+  ...prescriptionRoutes,
+  ...sharingRoutes,
+};
+
 const ROUTES = {
   entry: { Welcome: WelcomeScreen, ...signInRoutes },
-  patient: {
-    Tabs: PatientHome,
-    ...medicineRoutes,
-    ...meRoutes,
-    ...reminderRoutes,
-    ...barcodeRoutes,
-    ...statementRoutes,
-    ...prescriptionRoutes,
-    ...sharingRoutes,
-    ...accountRoutes,
-    ...signInRoutes,
-  },
+  join: { Join: JoinScreen },
+  notebookOnly: { ...notebookRoutes, ...signInRoutes },
+  patient: { ...notebookRoutes, ...accountRoutes },
   staff: {
     Tabs: StaffTabs,
     ...queueRoutes,
     ...sharedRecordRoutes,
     ...publishRoutes,
   },
+};
+
+const sideOf = session => {
+  if (isJoinOpen(session)) {
+    return 'join';
+  }
+  return session.account?.role ?? (session.owner ? 'notebookOnly' : 'entry');
 };
 
 const Waiting = props => (
@@ -70,7 +76,8 @@ const Waiting = props => (
 /** Which screens exist depends on who is signed in. */
 export const RootNavigator = () => {
   const dispatch = useDispatch();
-  const { restored, error, owner, account } = useSelector(selectSession);
+  const session = useSelector(selectSession);
+  const { restored, error, owner, account } = session;
   const loaded = useSelector(selectNotebookLoaded);
   const notebookError = useSelector(selectNotebookError);
 
@@ -83,20 +90,10 @@ export const RootNavigator = () => {
     );
   }
 
-  const side = owner ? 'patient' : (account?.role ?? 'entry');
   // The key drops every screen, question and toast when the person changes.
   return (
     <Fragment key={owner ?? account?.id}>
-      <NavigationContainer documentTitle={{ enabled: false }}>
-        <Stack.Navigator
-          screenLayout={frontOnly}
-          screenOptions={{ headerShown: false, cardStyle: styles.card }}
-        >
-          {Object.entries(ROUTES[side]).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
-          ))}
-        </Stack.Navigator>
-      </NavigationContainer>
+      <Navigator routes={ROUTES[sideOf(session)]} />
       <QuestionHost />
       <ToastHost />
     </Fragment>
@@ -105,5 +102,4 @@ export const RootNavigator = () => {
 
 const styles = StyleSheet.create({
   waiting: { flex: 1, padding: 16 },
-  card: { flex: 1 },
 });

@@ -1,6 +1,10 @@
 import { MINUTE } from '../../../rules/dates';
 import { GUEST } from '../../storage/deviceState';
-import { appForegrounded, selectOnline } from '../slices/deviceSlice';
+import {
+  appBackgrounded,
+  appForegrounded,
+  selectOnline,
+} from '../slices/deviceSlice';
 import { recordsStored, selectNotebookLoaded } from '../slices/notebookSlice';
 import { selectAccount, selectOwner } from '../slices/sessionSlice';
 import { notebookOf } from '../thunks/notebook';
@@ -65,6 +69,8 @@ export const startSyncListeners = (listen, { dispatch, getState }) => {
   listen({
     predicate: (action, state, before) =>
       isBackInTouch(action, state, before) ||
+      // Timers stop in the background, so a change that is waiting for one goes now.
+      appBackgrounded.match(action) ||
       hasAccountNotebook(state) !== hasAccountNotebook(before) ||
       selectAccount(state)?.id !== selectAccount(before)?.id,
     effect: run,

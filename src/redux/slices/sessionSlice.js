@@ -13,7 +13,7 @@ export const sessionSlice = createSlice({
     // The stored session's stage and email address, also while not signed in.
     stage: null,
     email: null,
-    // Where to take the user next: { screen }, or a saved { navigationState }.
+    // Where to take the user next: { screen, params }, or a saved { navigationState }.
     landing: null,
     idVisit: { busy: false, error: null },
   },
@@ -44,6 +44,10 @@ export const sessionSlice = createSlice({
       !account && owner !== null && owner !== GUEST,
   },
 });
+
+/** Signed in, but the guest notebook has neither joined nor been kept apart. */
+export const isJoinOpen = ({ stage }) =>
+  stage === 'asking' || stage === 'joining';
 
 /** Carries { owner }. Features that keep files for a notebook remove them on this. */
 export const notebookWiped = createAction('session/notebookWiped');

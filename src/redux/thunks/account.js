@@ -17,6 +17,7 @@ import {
 import {
   beginSession,
   endSession,
+  updateProfile,
   updateSession,
   wipeAccount,
 } from './session';
@@ -28,7 +29,7 @@ export const signIn = credentials => async dispatch =>
   dispatch(beginSession(await postSignIn(credentials)));
 
 export const linkMember = member => async dispatch =>
-  dispatch(updateSession(await postMember(member)));
+  dispatch(updateProfile(await postMember(member)));
 
 /** Works offline too: `checkEndedTokens` tells the server later. */
 export const signOut = () => async dispatch => {
@@ -50,6 +51,8 @@ export const deleteAccount = id => async dispatch => {
   await dispatch(wipeAccount(id));
 };
 
+const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+
 /**
  * Fetches the profile, with a new token if one is due. A lapsed token is sent
  * too, since the answer shows whether its account has been deleted.
@@ -59,7 +62,14 @@ export const refreshAccount = () => async dispatch => {
   if (session) {
     const isDue = isRenewalDue(jwtDecode(session.token), Date.now());
     const news = await (isDue ? postRenewal : getProfile)(session.token);
-    await dispatch(updateSession(news));
+    const stage = session.stage === 'lapsed' ? 'signedIn' : session.stage;
+    const fresh = { ...session, ...news, stage };
+    // Whatever was stored while the server was answering is newer than its answer.
+    await dispatch(
+      updateSession(stored =>
+        isSame(stored, session) && !isSame(stored, fresh) ? fresh : undefined,
+      ),
+    );
   }
 };
 

@@ -2,6 +2,7 @@
 // first, and then `enter` brings the notebook, the client and the store into line.
 import { jwtDecode } from 'jwt-decode';
 import { shallowEqual } from 'react-redux';
+import { Refusal } from '../../../rules/refusal';
 import { setToken } from '../../api/client';
 import { clearExports } from '../../device/files';
 import {
@@ -27,8 +28,10 @@ import {
 import { explain } from '../../utils/explain';
 import { paced } from '../../utils/progress';
 import {
+  isJoinOpen,
   notebookWiped,
   selectAccount,
+  selectOwner,
   selectSession,
   sessionChanged,
   sessionUnreadable,
@@ -37,12 +40,25 @@ import {
 const inTurn = work => (dispatch, getState) =>
   inSessionTurn(() => work(dispatch, getState));
 
-const enter = (session, screen) => async (dispatch, getState) => {
+// A locked iPhone cannot be read, which gives undefined. That is no sign-out.
+const readSessionIfAble = () =>
+  readSession().catch(error => {
+    if (error instanceof Refusal) {
+      throw error;
+    }
+  });
+
+const ownerFor = account => {
+  if (!account) {
+    return readOwner();
+  }
+  return account.role === 'patient' ? writeOwner(account.id) : null;
+};
+
+const enter = (session, landing) => async (dispatch, getState) => {
   const { token, profile, stage = null } = session ?? {};
   const account = stage === 'signedIn' ? profile : null;
-  const owner = account
-    ? await writeOwner(account.role === 'patient' ? account.id : null)
-    : await readOwner();
+  const owner = await ownerFor(account);
   const shown = selectAccount(getState());
   setToken(account && token);
   dispatch(
@@ -51,31 +67,37 @@ const enter = (session, screen) => async (dispatch, getState) => {
       account: shallowEqual(account, shown) ? shown : account,
       stage,
       email: profile?.email ?? null,
-      ...(screen && { landing: { screen } }),
+      ...(landing && { landing }),
     }),
   );
 };
 
-const change = (session, screen) => async dispatch => {
+const change = (session, landing) => async dispatch => {
   await writeSession(session);
-  await dispatch(enter(session, screen));
+  // In a browser, a patient's session may lie behind the staff's that has ended.
+  await dispatch(enter(session ?? (await readSession()), landing));
 };
 
 const finishSignIn = session => {
   const { role, memberNo } = session.profile;
   return change(
     { ...session, stage: 'signedIn' },
-    role === 'patient' && !memberNo && 'LinkMember',
+    role === 'patient' && !memberNo && { screen: 'LinkMember' },
   );
 };
 
-const wipe = owner => async dispatch => {
+const wipe = owner => async (dispatch, getState) => {
   const session = await readSession();
-  const isSignedIn = session?.profile.id === owner;
+  const landing = selectOwner(getState()) === owner && {
+    screen: 'Welcome',
+    params: { deleted: true },
+  };
   if ((await readOwner()) === owner) {
     await writeOwner(null);
   }
-  await dispatch(isSignedIn ? change(null) : enter(session));
+  await dispatch(
+    session?.profile.id === owner ? change(null, landing) : enter(session),
+  );
   await openNotebook(owner).wipe();
   dispatch(notebookWiped({ owner }));
   await writeEndedToken(owner, null);
@@ -97,10 +119,8 @@ const finishWipes = () => async dispatch => {
 export const restoreSession = () =>
   inTurn(async (dispatch, getState) => {
     const { restored } = selectSession(getState());
-    // A locked iPhone cannot be read. That is no sign-out: the notebook opens,
-    // and the session is read again when the app comes to the front.
-    const session = await readSession().catch(() => undefined);
     try {
+      const session = await readSessionIfAble();
       if (session !== undefined || !restored) {
         await dispatch(enter(session));
       }
@@ -120,12 +140,18 @@ const retire = session =>
   session?.profile.role === 'patient' &&
   writeEndedToken(session.profile.id, session.token);
 
+const closeNotebook = state => selectOwner(state) && writeOwner(null);
+
 /** Takes up the { token, profile } that the server gave. */
 export const beginSession = session =>
-  inTurn(async dispatch => {
+  inTurn(async (dispatch, getState) => {
     const { id, role } = session.profile;
-    await retire(await readSession());
+    await retire(await readSessionIfAble());
     await writeEndedToken(id, null);
+    if (role === 'staff') {
+      await closeNotebook(getState());
+      await writeSession(null);
+    }
     await dispatch(
       role === 'patient' && (await canJoin(id))
         ? change({ ...session, stage: 'asking' })
@@ -133,42 +159,46 @@ export const beginSession = session =>
     );
   });
 
-export const joinGuestNotebook = onProgress =>
+const answerToJoining = work =>
   inTurn(async dispatch => {
     const session = await readSession();
+    if (session && isJoinOpen(session)) {
+      await work(session, dispatch);
+      await dispatch(finishSignIn(session));
+    }
+  });
+
+export const joinGuestNotebook = onProgress =>
+  answerToJoining(async (session, dispatch) => {
     await dispatch(change({ ...session, stage: 'joining' }));
     await moveGuestNotebook(session.profile.id, paced(onProgress));
-    dispatch(notebookWiped({ owner: GUEST }));
-    await dispatch(finishSignIn(session));
   });
 
 export const keepGuestNotebookApart = () =>
-  inTurn(async dispatch => {
-    const session = await readSession();
-    await keepApart(session.profile.id);
-    await dispatch(finishSignIn(session));
-  });
+  answerToJoining(session => keepApart(session.profile.id));
 
-/** Stores a newer { profile }, or { token, profile }, unless that account has left. */
-export const updateSession = news =>
+/** Stores what `update` makes of the session, if there is one. Undefined leaves it alone. */
+export const updateSession = update =>
   inTurn(async dispatch => {
     const session = await readSession();
-    const updated = { ...session, ...news };
-    if (
-      session?.profile.id === news.profile.id &&
-      JSON.stringify(updated) !== JSON.stringify(session)
-    ) {
+    const updated = session && update(session);
+    if (updated) {
       await dispatch(change(updated));
     }
   });
 
+export const updateProfile = ({ profile }) =>
+  updateSession(session =>
+    session.profile.id === profile.id ? { ...session, profile } : undefined,
+  );
+
 /** Closes the notebook, which stays on the device. Resolves to the session that ended. */
 export const endSession = () =>
-  inTurn(async dispatch => {
-    const session = await readSession();
+  inTurn(async (dispatch, getState) => {
+    const session = await readSessionIfAble();
     await clearExports();
     await retire(session);
-    await writeOwner(null);
+    await closeNotebook(getState());
     await dispatch(change(null));
     return session;
   });

@@ -8,7 +8,7 @@ import {
 } from '../../storage/session';
 import { explain } from '../../utils/explain';
 import { idVisitChanged, landingChanged } from '../slices/sessionSlice';
-import { beginSession, restoreSession, updateSession } from './session';
+import { beginSession, restoreSession, updateProfile } from './session';
 
 const failed = error => idVisitChanged({ error: explain(error) });
 
@@ -20,7 +20,7 @@ const exchange =
       const code = answer.get('code');
       const reply = await postIdFinish(purpose, { code, secret });
       await dispatch(
-        (purpose === 'link' ? updateSession : beginSession)(reply),
+        (purpose === 'link' ? updateProfile : beginSession)(reply),
       );
     } else if (answer.get('error') !== 'cancelled') {
       throw new Refusal('The ID service could not confirm you. Try again.');

@@ -1,0 +1,49 @@
+import {
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { landingChanged, selectSession } from '../redux/slices/sessionSlice';
+import { frontOnly } from './frontOnly';
+
+const Stack = createStackNavigator();
+
+/** A stack of `routes`, which goes wherever a change of session asks it to. */
+export const Navigator = ({ routes }) => {
+  const dispatch = useDispatch();
+  const navigator = useNavigationContainerRef();
+  const { landing } = useSelector(selectSession);
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    if (ready && landing) {
+      dispatch(landingChanged(null));
+      if (landing.screen) {
+        navigator.navigate(landing.screen, landing.params);
+      }
+    }
+  }, [ready, landing, navigator, dispatch]);
+
+  return (
+    <NavigationContainer
+      ref={navigator}
+      initialState={landing?.navigationState}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    >
+      <Stack.Navigator
+        screenLayout={frontOnly}
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      >
+        {Object.entries(routes).map(([name, component]) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};
+
+const styles = StyleSheet.create({ card: { flex: 1 } });
