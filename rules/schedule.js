@@ -13,7 +13,7 @@ const covers = ({ startDate, endDate, deleted, deletedOn, hiddenOn }, date) =>
   (!deleted || date < deletedOn) &&
   (hiddenOn === null || date < hiddenOn);
 
-const repeatsOn = (repeat, date) => {
+export const repeatsOn = (repeat, date) => {
   if (repeat.kind === 'weekdays') {
     return repeat.weekdays.includes(weekdayOf(date));
   }

@@ -1,6 +1,7 @@
 // The app's own device files run as on a phone. Only the native libraries
 // beneath them are replaced, here and in the top-level __mocks__ folder.
 import 'react-native-gesture-handler/jestSetup';
+import { phoneNotifications } from '@notifee/react-native';
 import { phoneStorage } from '@react-native-async-storage/async-storage';
 import { setConnected } from '@react-native-community/netinfo';
 import { setZone } from 'expo-localization';
@@ -28,6 +29,7 @@ jest.mock(
 
 beforeEach(() => {
   phoneStorage.reset();
+  phoneNotifications.reset();
   setZone('Asia/Tokyo');
   setConnected(true);
 });

@@ -121,19 +121,22 @@ export const openNotebook = owner => {
       return news.records;
     });
 
-  /** As `rewrite`, for the user's own changes: each is checked, stamped and flagged unsent. */
-  const update = async (refs, change) => {
+  /**
+   * As `rewrite`, for this device's own changes: each is checked, stamped and
+   * flagged unsent. With `at` 0, a change outranks only what it replaces here.
+   */
+  const update = async (refs, change, at = Date.now()) => {
     const deviceId = await readDeviceId();
     return rewrite(refs, (stored, ref) => {
       const draft = !stored?.deleted && change(stored, ref);
-      const stamp = { updatedAt: nextStamp(Date.now(), stored), deviceId };
+      const stamp = { updatedAt: nextStamp(at, stored), deviceId };
       return (
         draft && { ...recordSchema.parse({ ...draft, ...stamp }), unsent: true }
       );
     });
   };
 
-  const save = drafts => update(drafts, (stored, draft) => draft);
+  const save = (drafts, at) => update(drafts, (stored, draft) => draft, at);
 
   /** Keeps the newer of each stamped record and its stored twin. Returns those that won. */
   const merge = (records, { unsent }) =>
@@ -169,7 +172,7 @@ export const openNotebook = owner => {
     load,
     readDays,
     readAllMedicines: () => readUnder(MEDICINE),
-    readDispensings: () => readUnder(DISPENSINGS),
+    readDispensings: (year = '') => readUnder(DISPENSINGS + year),
     readMonths: async () =>
       (await shelf.pageNames(MONTH)).map(name => name.slice(MONTH.length)),
     find,

@@ -66,14 +66,14 @@ export const loadNotebook = () => async (dispatch, getState) => {
 };
 
 /** Saves records made by the builders in rules/, within the limit on running medicines. */
-export const saveRecords = records => async (dispatch, getState) => {
+export const saveRecords = (records, at) => async (dispatch, getState) => {
   const state = getState();
   checkRunningLimit(
     selectMedicines(state),
     medicinesFrom([...selectRecords(state), ...records]),
     selectToday(state),
   );
-  return notebookOf(state).save(records);
+  return notebookOf(state).save(records, at);
 };
 
 export const readLocal = name => (dispatch, getState) =>
