@@ -1,5 +1,5 @@
 // What each kind of reminder says, and the buttons that it carries.
-import { formatDate } from './dates.js';
+import { formatDate, HOUR } from './dates.js';
 import { formatAmount } from './units.js';
 import { countOf } from './wording.js';
 
@@ -18,11 +18,13 @@ export const BUTTONS = {
 const LEADS = { alarm: '', snooze: 'Snoozed: ', followUp: 'Not marked yet: ' };
 const MOST_NAMES = 10;
 
-export const slotTitle = ({ label, time }) => `${label}, ${time}`;
+const slotTitle = ({ label, time }) => `${label}, ${time}`;
 
-const nameLines = doses => {
+const nameLines = (doses, medicines) => {
+  const byId = new Map(medicines.map(medicine => [medicine.id, medicine]));
   const lines = doses
-    .map(({ medicine, amount, unit }) => {
+    .map(({ medicineId, amount, unit }) => {
+      const medicine = byId.get(medicineId);
       const name = `${medicine.name} ${medicine.strength}`.trim();
       return `${name}: ${formatAmount(amount, unit)}`;
     })
@@ -32,11 +34,11 @@ const nameLines = doses => {
     : lines;
 };
 
-export const doseWords = (kind, { date, slot, doses }, showNames) => ({
+export const doseWords = (kind, { date, slot, doses }, view) => ({
   title: LEADS[kind] + slotTitle(slot),
   body: [
     `${countOf(doses.length, 'medicine')} for ${formatDate(date, 'ddd D MMM')}`,
-    ...(showNames ? nameLines(doses) : []),
+    ...(view.preferences.showNames ? nameLines(doses, view.medicines) : []),
   ].join('\n'),
 });
 
@@ -53,4 +55,32 @@ export const ENDING_WORDS = {
 export const TEST_WORDS = {
   title: 'Test reminder',
   body: 'Your reminders will look and sound like this.',
+};
+
+export const NEWS = {
+  notMarked: {
+    title: 'Your answer was not saved',
+    body: 'Open the app and mark the dose there.',
+  },
+  notSnoozed: {
+    title: 'Your snooze may not ring',
+    body: 'Open the app to check your medicines.',
+  },
+  moved: {
+    title: 'Your time zone has changed',
+    body: "Reminders now follow local time. Open the app to check today's medicines.",
+  },
+};
+
+/** How long ago the last dose in `days` was taken, as a sentence; blank if none was. */
+export const sinceLastDose = (days, now) => {
+  const times = Object.values(days)
+    .flatMap(Object.values)
+    .filter(({ status }) => status === 'taken')
+    .map(({ markedAt }) => markedAt);
+  if (times.length === 0) {
+    return '';
+  }
+  const hours = Math.floor((now - Math.max(...times)) / HOUR);
+  return `Your last dose was ${hours < 1 ? 'less than an hour' : countOf(hours, 'hour')} ago.`;
 };

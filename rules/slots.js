@@ -52,21 +52,28 @@ export const slotsFrom = (slotRecords = []) => {
 export const slotInstant = (date, slot, zone) =>
   instantAt(slot.afterMidnight ? addDays(date, 1) : date, slot.time, zone);
 
-export const newCustomSlot = (slots, { id, label, time }) => {
-  const inUse = slots.filter(slot => !slot.deleted);
-  const twin = inUse.find(slot => slot.time === time);
+const checkTimeIsFree = (slots, { id, time }, advice) => {
+  const twin = slots.find(
+    slot => !slot.deleted && slot.id !== id && slot.time === time,
+  );
   if (twin) {
-    throw new Refusal(`"${twin.label}" is already at ${time}. Use that one.`);
+    throw new Refusal(`"${twin.label}" is already at ${time}. ${advice}`);
   }
-  if (inUse.length >= LIMITS.timesADay) {
+};
+
+const named = slot => ({ ...slot, label: slot.label.trim() || 'Custom time' });
+
+export const newCustomSlot = (slots, slot) => {
+  checkTimeIsFree(slots, slot, 'Use that one.');
+  if (slots.filter(({ deleted }) => !deleted).length >= LIMITS.timesADay) {
     throw new Refusal(
       `A day can have up to ${LIMITS.timesADay} reminder times. Remove one under Reminders first.`,
     );
   }
-  return slotRecord({
-    id,
-    label: label.trim() || 'Custom time',
-    time,
-    enabled: true,
-  });
+  return slotRecord({ ...named(slot), enabled: true });
+};
+
+export const changedSlot = (slots, slot) => {
+  checkTimeIsFree(slots, slot, 'Choose another time.');
+  return slotRecord(named(slot));
 };

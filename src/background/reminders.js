@@ -1,1 +1,4 @@
-export const registerReminderHandler = () => {};
+import { handleInBackground } from '../device/notifications';
+import { answer } from '../reminders/answer';
+
+export const registerReminderHandler = () => handleInBackground(answer);

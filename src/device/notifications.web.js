@@ -14,7 +14,7 @@ const LONGEST_WAIT = 15000;
 const permission = () => window.Notification?.permission;
 
 const publish = () => {
-  alerts = [...shown.values()];
+  alerts = [...shown.values()].sort((a, b) => b.at - a.at);
   watchers.forEach(watcher => watcher());
 };
 
@@ -25,8 +25,9 @@ export const pageAlerts = {
     watchers.add(watcher);
     return () => watchers.delete(watcher);
   },
+  close: reminder => dismiss([reminder.id]),
   press: (action, reminder) => {
-    dismiss([reminder.id]);
+    pageAlerts.close(reminder);
     return handle(action, reminder);
   },
 };

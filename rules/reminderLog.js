@@ -1,0 +1,76 @@
+// What a device remembers between plans:
+//   snoozes  { date, slot, at } for each snooze that has yet to ring
+//   testAt   when the test reminder rings
+//   set      { key, at } for each alarm and follow-up that was left pending
+//   rung     the same for those that lately rang, so that none rings twice
+//            when a flight west brings its time round again
+//   movedAt  when a change of time zone was noticed
+import { DAY, HOUR, localDate, localTime } from './dates.js';
+import { ringKey } from './reminderPlan.js';
+
+const WIDEST_ZONE_GAP = 26 * HOUR;
+const REMEMBERED_FOR = 2 * DAY;
+
+// A clock put back further than this was wrong, so what rang by it rings again.
+const CLOCK_SLIP = 2 * HOUR;
+
+export const emptyLog = ({ owner, zone }) => ({
+  owner,
+  zone,
+  snoozes: [],
+  testAt: null,
+  set: [],
+  rung: [],
+  movedAt: null,
+});
+
+export const ringsOf = reminders =>
+  reminders
+    .filter(({ kind }) => kind === 'alarm' || kind === 'followUp')
+    .map(reminder => ({ key: ringKey(reminder), at: reminder.at }));
+
+export const withSnooze = (log, snooze) => ({
+  ...log,
+  snoozes: log.snoozes
+    .filter(({ date, slot }) => date !== snooze.date || slot !== snooze.slot)
+    .concat(snooze),
+});
+
+/** Whether the wall clock reads differently from the zone of the last plan. */
+export const hasMoved = (log, { now, zone }) =>
+  [localDate, localTime].some(read => read(now, zone) !== read(now, log.zone));
+
+const newlyRung = (log, { pending, shown }, view) => {
+  const { now, followsWallClock } = view;
+  const waiting = new Set(pending.map(ringKey));
+  const gone = log.set.filter(({ key }) => !waiting.has(key));
+  if (hasMoved(log, view)) {
+    // Where alarms are instants, these rang by the old zone's clock, and so do not count.
+    return gone.filter(
+      ({ at }) => followsWallClock && at <= now + WIDEST_ZONE_GAP,
+    );
+  }
+  // One that vanished early without showing was lost, not rung.
+  const showing = new Set(shown.map(ringKey));
+  return gone.filter(
+    ({ key, at }) => at <= now + (showing.has(key) ? CLOCK_SLIP : 0),
+  );
+};
+
+/** The log brought up to now, given what the phone holds as { pending, shown }. */
+export const updatedLog = (log, phone, view) => {
+  const { now, zone } = view;
+  const isRecent = at => at > now - REMEMBERED_FOR && at <= now + CLOCK_SLIP;
+  const movedAt = hasMoved(log, view) ? now : log.movedAt;
+  return {
+    ...log,
+    zone,
+    snoozes: log.snoozes.filter(({ at }) => at > now),
+    testAt: log.testAt > now ? log.testAt : null,
+    rung: newlyRung(log, phone, view)
+      .map(({ key, at }) => ({ key, at: Math.min(at, now) }))
+      .concat(log.rung)
+      .filter(({ at }) => isRecent(at)),
+    movedAt: isRecent(movedAt) ? movedAt : null,
+  };
+};
