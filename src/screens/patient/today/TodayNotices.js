@@ -15,6 +15,7 @@ import {
 } from '../../../redux/slices/notebookSlice';
 import { loadNotebook } from '../../../redux/thunks/notebook';
 import { AccountNotices } from '../account/AccountNotices';
+import { LateIngredientNotices } from '../barcode/IngredientNotices';
 import { ReminderNotices } from '../reminders/ReminderNotices';
 import { DispensingNotices } from '../statement/DispensingNotices';
 
@@ -38,6 +39,7 @@ export const TodayNotices = () => {
       <ReminderNotices />
       <AccountNotices />
       <DispensingNotices />
+      <LateIngredientNotices />
       {unconfirmed.map(({ id, name, usageText }) => (
         <Notice
           key={id}
