@@ -19,6 +19,7 @@ import { barcodeRoutes } from '../screens/patient/barcode/routes';
 import { meRoutes } from '../screens/patient/me/routes';
 import { medicineRoutes } from '../screens/patient/medicines/routes';
 import { prescriptionRoutes } from '../screens/patient/prescriptions/routes';
+import { PageAlerts } from '../screens/patient/reminders/PageAlerts';
 import { ReminderHost } from '../screens/patient/reminders/ReminderHost';
 import { reminderRoutes } from '../screens/patient/reminders/routes';
 import { sharingRoutes } from '../screens/patient/sharing/routes';
@@ -93,6 +94,7 @@ export const RootNavigator = () => {
   // The key drops every screen, question and toast when the person changes.
   return (
     <Fragment key={owner ?? account?.id}>
+      <PageAlerts />
       <Navigator routes={ROUTES[sideOf(session)]} />
       <QuestionHost />
       <ToastHost />

@@ -216,7 +216,9 @@ const lapse = token =>
     if (session?.token === token && session.stage === 'signedIn') {
       const isPatient = session.profile.role === 'patient';
       await dispatch(
-        change(isPatient ? { ...session, stage: 'lapsed' } : null, 'SignIn'),
+        change(isPatient ? { ...session, stage: 'lapsed' } : null, {
+          screen: 'SignIn',
+        }),
       );
     }
   });
