@@ -1,9 +1,17 @@
 // What a prescription request holds, for the form and the server.
 import * as z from 'zod';
-import { instantAt, localDate, localTime, MINUTE, shortDate } from './dates.js';
+import {
+  HOUR,
+  instantAt,
+  localDate,
+  localTime,
+  MINUTE,
+  shortDate,
+} from './dates.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { STATUSES } from './requestStatus.js';
+import { foldName } from './text.js';
 
 export const PHOTOS = { most: 3, longEdge: 2000, bytes: 3 * 1024 * 1024 };
 
@@ -95,6 +103,34 @@ export const requestFormSchema = (now, zone) =>
       pickupAt,
     }));
 
+/** What the form starts with: nothing, or a draft's own values. */
+export const requestFormValues = (draft, now, zone) => {
+  const at = draft?.pickupAt ?? Math.ceil(now / HOUR + 1) * HOUR;
+  return {
+    photos: draft?.photos?.filter(Boolean) ?? [],
+    pharmacy: draft ? { id: draft.pharmacyId, name: draft.pharmacyName } : null,
+    pickup: {
+      when: draft?.pickupAt ? 'at' : 'soon',
+      date: localDate(at, zone),
+      time: localTime(at, zone),
+    },
+    note: draft?.note ?? '',
+  };
+};
+
+/** Gives a function that finds the pharmacies whose name or city holds each typed word. */
+export const pharmacySearch = pharmacies => {
+  const texts = pharmacies.map(
+    ({ name, city }) => `${foldName(name)} ${foldName(city)}`,
+  );
+  return typed => {
+    const words = typed.split(/[\s,、，]+/).map(foldName);
+    return pharmacies.filter((_, n) =>
+      words.every(word => texts[n].includes(word)),
+    );
+  };
+};
+
 /** "Today, 14:30" or "3 Feb, 09:00". */
 export const describeMoment = (instant, zone, today) => {
   const date = localDate(instant, zone);
@@ -103,6 +139,3 @@ export const describeMoment = (instant, zone, today) => {
 };
 
 export const WHEN_READY = 'As soon as it is ready';
-
-export const describePickup = ({ pickupAt }, zone, today) =>
-  pickupAt === null ? WHEN_READY : describeMoment(pickupAt, zone, today);

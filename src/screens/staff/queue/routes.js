@@ -1,1 +1,3 @@
-export const queueRoutes = {};
+import { QueueItemScreen } from './QueueItemScreen';
+
+export const queueRoutes = { QueueItem: QueueItemScreen };

@@ -1,0 +1,3 @@
+import { server } from './client';
+
+export const getPharmacies = owner => server.get('/pharmacies', { owner });

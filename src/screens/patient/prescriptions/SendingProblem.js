@@ -1,0 +1,32 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { Notice } from '../../../components/Notice';
+import { useTask } from '../../../hooks/useTask';
+import { selectOnline } from '../../../redux/slices/deviceSlice';
+import { selectPrescriptions } from '../../../redux/slices/prescriptionsSlice';
+import { bringInStep } from '../../../redux/thunks/sending';
+
+/** Says why nothing is being sent or refreshed, while that is so. */
+export const SendingProblem = () => {
+  const dispatch = useDispatch();
+  const online = useSelector(selectOnline);
+  const { problem, unsent } = useSelector(selectPrescriptions);
+  const retry = useTask(() => dispatch(bringInStep()));
+  if (online && !problem) {
+    return null;
+  }
+  return (
+    <Notice
+      icon="cloud-off-outline"
+      title={online ? problem : "You're offline"}
+      actions={
+        online
+          ? [{ title: 'Try again', busy: retry.busy, onPress: retry.run }]
+          : []
+      }
+    >
+      {unsent.some(({ status }) => status === 'queued')
+        ? 'What is queued is saved on this device, and the app keeps trying.'
+        : 'What is shown here may be out of date.'}
+    </Notice>
+  );
+};
