@@ -1,10 +1,11 @@
 // The fewest changes that take a phone from what it holds to what is planned.
 import { HOUR } from './dates.js';
 import { lastRingOf } from './reminderCover.js';
-import { contentOf, planReminders } from './reminderPlan.js';
+import { contentOf, isCountedIn, planReminders } from './reminderPlan.js';
 import { openSlots, slotFor } from './reminderSlots.js';
 
-const isSame = (one, other) => JSON.stringify(one) === JSON.stringify(other);
+const isSame = (one, other) =>
+  Object.keys(one).every(key => one[key] === other?.[key]);
 const byId = reminders => new Map(reminders.map(one => [one.id, one]));
 
 const idsMissingFrom = (kept, reminders) =>
@@ -27,9 +28,7 @@ const stillStanding = (reminder, open, view) => {
   if (ring.kind === 'repeat') {
     return reminder;
   }
-  const doses = found.doses.filter(dose =>
-    ring.medicineIds.includes(dose.medicineId),
-  );
+  const doses = found.doses.filter(dose => isCountedIn(ring, dose.medicineId));
   return (
     doses.length > 0 && {
       ...reminder,
@@ -73,9 +72,9 @@ export const reminderChanges = ({ pending, shown }, log, view) => {
   const slots = openSlots(view, capacity);
   const { open } = slots;
   // An inexact alarm can be minutes late. Cancelling it meanwhile would lose it.
-  const late = pending.filter(
-    one => one.at <= now && one.zone === zone && stillStanding(one, open, view),
-  );
+  const late = pending
+    .filter(one => one.at <= now && one.kind !== 'repeat' && one.zone === zone)
+    .filter(one => stillStanding(one, open, view));
   const plan = planReminders(slots, log, capacity - late.length, view);
   const wanted = byId([...late, ...plan.reminders]);
 

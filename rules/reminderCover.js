@@ -1,9 +1,10 @@
 // Fits the coming slots into the requests that a phone will hold.
-import { addDays, DAY, localTime } from './dates.js';
+import { addDays, DAY, HOUR, localTime } from './dates.js';
 import { LIMITS } from './limits.js';
 import { slotInstant } from './slots.js';
 
 const WEEK_DAYS = 7;
+export const WIDEST_ZONE_GAP = 26 * HOUR;
 
 // Two notices a day apart, as one is easily slept through or skipped by a flight.
 const ENDING_AFTER = [0, DAY];
@@ -42,7 +43,7 @@ const pairsToFit = (ahead, room, view) => {
 
 /**
  * Covers `ahead` with at most `room` requests. Gives `alarms`, some of them
- * `weekly`; the last slot covered; and the instants of the ending notices, if
+ * weekly; the last slot covered; and the instants of the ending notices, if
  * doses go on after it.
  */
 export const cover = ({ ahead, unsearchedFrom }, room, view) => {
@@ -56,7 +57,8 @@ export const cover = ({ ahead, unsearchedFrom }, room, view) => {
   const gap = ahead.findIndex(one => !covered.has(one));
   const endsAt = ahead[gap]?.at ?? unsearchedFrom;
   return {
-    alarms: set.map(one => ({ ...one, weekly: secondOf.has(one) })),
+    alarms: set,
+    isWeekly: one => secondOf.has(one),
     last: gap < 0 ? ahead.at(-1) : ahead[gap - 1],
     endings: endsAt ? ENDING_AFTER.map(wait => endsAt + wait) : [],
   };
@@ -67,9 +69,9 @@ export const lastRingOf = (reminder, now) => {
   if (reminder.kind !== 'repeat') {
     return reminder;
   }
-  // After a flight east it rings up to a day before its instant.
-  const weeks = Math.floor((now + DAY - reminder.at) / (WEEK_DAYS * DAY));
-  const days = WEEK_DAYS * Math.max(weeks, 0);
+  // After a flight east it rings before its instant.
+  const since = now + WIDEST_ZONE_GAP - reminder.at;
+  const days = WEEK_DAYS * Math.floor(since / (WEEK_DAYS * DAY));
   return {
     ...reminder,
     date: addDays(reminder.date, days),

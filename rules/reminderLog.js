@@ -6,9 +6,10 @@
 //            when a flight west brings its time round again
 //   movedAt  when a change of time zone was noticed
 import { DAY, HOUR, localDate, localTime } from './dates.js';
+import { LIMITS } from './limits.js';
+import { WIDEST_ZONE_GAP } from './reminderCover.js';
 import { ringKey } from './reminderPlan.js';
 
-const WIDEST_ZONE_GAP = 26 * HOUR;
 const REMEMBERED_FOR = 2 * DAY;
 
 // A clock put back further than this was wrong, so what rang by it rings again.
@@ -24,8 +25,9 @@ export const emptyLog = ({ owner, zone }) => ({
   movedAt: null,
 });
 
-export const ringsOf = reminders =>
-  reminders
+/** Where alarms are instants, the app runs at each delivery, so the next few are enough. */
+export const ringsOf = (reminders, { followsWallClock }) =>
+  (followsWallClock ? reminders : reminders.slice(0, LIMITS.timesADay))
     .filter(({ kind }) => kind === 'alarm' || kind === 'followUp')
     .map(reminder => ({ key: ringKey(reminder), at: reminder.at }));
 

@@ -1,6 +1,6 @@
 // The planner: a notebook and a clock in, the reminders that should be pending
-// out. A reminder is { id, kind, at, title, body, owner, zone, exact }. One for
-// a slot adds its date, slot and time, and unless it repeats, its medicineIds.
+// out. Their kinds are alarm, repeat, snooze, followUp, ending and test. Apart
+// from the instant `at`, a reminder's fields are strings.
 import { MINUTE } from './dates.js';
 import { cover, LEAST_ROOM } from './reminderCover.js';
 import { slotFor } from './reminderSlots.js';
@@ -18,31 +18,43 @@ const FOLLOW_UPS = 2;
 export const ringKey = ({ kind, date, slot, time }) =>
   `${kind}/${date}/${slot}/${time}`;
 
-// The zone and exactness are part of a reminder so that a change to either sets it again.
-const reminder = (kind, name, fields, { owner, zone, exact }) => ({
-  id: `${owner}/${kind}/${name}`,
-  kind,
-  owner,
-  zone,
-  exact,
-  ...fields,
-});
+export const isCountedIn = ({ medicineIds }, id) =>
+  medicineIds.split(',').includes(id);
 
 /** What a reminder for an open slot says, and the medicines that its buttons mark. */
-export const contentOf = (kind, open, view) =>
-  kind === 'repeat'
-    ? repeatWords(open.slot)
-    : {
-        ...doseWords(kind, open, view),
-        medicineIds: open.doses.map(dose => dose.medicineId),
-      };
-
-const slotReminder = (kind, open, view) => {
-  const { date, slot, at } = open;
-  const when = { at, date, slot: slot.id, time: slot.time };
-  const fields = { ...when, ...contentOf(kind, open, view) };
-  return reminder(kind, `${date}/${slot.id}`, fields, view);
+export const contentOf = (kind, open, view) => {
+  if (kind === 'repeat') {
+    return { ...repeatWords(open.slot), medicineIds: '' };
+  }
+  const { title, body } = doseWords(kind, open, view);
+  const medicineIds = open.doses.map(dose => dose.medicineId).join();
+  return { title, body, medicineIds };
 };
+
+// The zone and timing are part of a reminder so that a change to either sets it again.
+const reminder = (kind, name, when, content, { owner, zone, timing }) => ({
+  id: `${owner}/${kind}/${name}`,
+  kind,
+  at: when.at,
+  date: when.date ?? '',
+  slot: when.slot?.id ?? '',
+  time: when.slot?.time ?? '',
+  title: content.title,
+  body: content.body,
+  medicineIds: content.medicineIds ?? '',
+  owner,
+  zone,
+  timing,
+});
+
+const slotReminder = (kind, open, view) =>
+  reminder(
+    kind,
+    `${open.date}/${open.slot.id}`,
+    open,
+    contentOf(kind, open, view),
+    view,
+  );
 
 /**
  * `slots` comes from openSlots, and `log` holds { snoozes, rung, testAt }.
@@ -66,13 +78,14 @@ export const planReminders = (slots, log, room, view) => {
   });
   const extras = snoozed.map(one => slotReminder('snooze', one, view));
   if (log.testAt) {
-    extras.push(reminder('test', 0, { at: log.testAt, ...TEST_WORDS }, view));
+    extras.push(reminder('test', 0, { at: log.testAt }, TEST_WORDS, view));
   }
 
   const isSnoozedPast = ({ date, slot, at }) =>
     slotFor({ date, slot: slot.id }, snoozed)?.at >= at;
   const spare = Math.max(room - LEAST_ROOM - extras.length, 0);
   const followUps = (preferences.followUp ? open : [])
+    .filter(({ at }) => at <= (ahead[FOLLOW_UPS - 1]?.at ?? Infinity))
     .filter(({ doses, at }) => doses.some(dose => dose.plannedAt <= at))
     .map(one => ({ ...one, at: one.at + FOLLOW_UP_MINUTES * MINUTE }))
     .filter(isToCome('followUp'))
@@ -80,7 +93,7 @@ export const planReminders = (slots, log, room, view) => {
     .slice(0, Math.min(FOLLOW_UPS, spare));
   extras.push(...followUps.map(one => slotReminder('followUp', one, view)));
 
-  const { alarms, endings, last } = cover(
+  const { alarms, isWeekly, endings, last } = cover(
     { ...slots, ahead },
     room - extras.length,
     view,
@@ -88,10 +101,10 @@ export const planReminders = (slots, log, room, view) => {
   const reminders = [
     ...extras,
     ...alarms.map(one =>
-      slotReminder(one.weekly ? 'repeat' : 'alarm', one, view),
+      slotReminder(isWeekly(one) ? 'repeat' : 'alarm', one, view),
     ),
     ...endings.map((at, n) =>
-      reminder('ending', n, { at, ...ENDING_WORDS }, view),
+      reminder('ending', n, { at }, ENDING_WORDS, view),
     ),
   ];
   return { reminders: reminders.sort((a, b) => a.at - b.at), ahead, last };

@@ -66,6 +66,10 @@ export const NEWS = {
     title: 'Your snooze may not ring',
     body: 'Open the app to check your medicines.',
   },
+  tooOld: {
+    title: 'That reminder is too old to snooze',
+    body: "Open the app to check today's medicines.",
+  },
   moved: {
     title: 'Your time zone has changed',
     body: "Reminders now follow local time. Open the app to check today's medicines.",

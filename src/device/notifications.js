@@ -1,5 +1,6 @@
 // The only import of Notifee, which is no longer maintained. A reminder, as
-// rules/reminderPlan.js makes it, travels whole in its notification's data.
+// rules/reminderPlan.js makes it, travels whole in its notification's data,
+// where only strings are safe.
 import notifee, {
   AlarmType,
   AndroidCategory,
@@ -48,7 +49,7 @@ const payloadOf = (reminder, { quiet = false } = {}) => {
     id,
     title: asText(reminder.title),
     body,
-    data: { reminder: JSON.stringify(reminder) },
+    data: { ...reminder, at: String(at) },
     android: {
       ...LOUD,
       channelId: (isNews ? UPDATES : REMINDERS).id,
@@ -77,9 +78,9 @@ const payloadOf = (reminder, { quiet = false } = {}) => {
 // Android also lists the summary that it makes for a group, which has no data.
 const remindersIn = entries =>
   entries
-    .map(({ notification }) => notification?.data?.reminder)
-    .filter(Boolean)
-    .map(text => JSON.parse(text));
+    .map(({ notification }) => notification?.data)
+    .filter(data => data?.kind)
+    .map(data => ({ ...data, at: Number(data.at) }));
 
 /** Registers Android's channel and iOS's buttons. Both outlast the app's process. */
 export const prepareReminders = async () => {
@@ -106,9 +107,10 @@ export const schedule = async reminder =>
         : RepeatFrequency.NONE,
     // Asked for an exact alarm that is not allowed, Notifee silently sets none.
     alarmManager: {
-      type: reminder.exact
-        ? AlarmType.SET_ALARM_CLOCK
-        : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
+      type:
+        reminder.timing === 'exact'
+          ? AlarmType.SET_ALARM_CLOCK
+          : AlarmType.SET_AND_ALLOW_WHILE_IDLE,
     },
   });
 
@@ -139,16 +141,19 @@ export const readObstacles = async () => {
     notifee.getNotificationSettings(),
     notifee.getChannel(REMINDERS.id),
   ]);
-  const found = {
+  // Each of these hides the ones after it.
+  const silencers = {
     unasked: authorizationStatus === AuthorizationStatus.NOT_DETERMINED,
     notifications: authorizationStatus === AuthorizationStatus.DENIED,
     channel: channel?.blocked,
     sound:
       ios.sound === IOSNotificationSetting.DISABLED ||
       channel?.importance < AndroidImportance.DEFAULT,
-    exactAlarms: android.alarm === AndroidNotificationSetting.DISABLED,
   };
-  return Object.keys(found).filter(obstacle => found[obstacle]);
+  return [
+    Object.keys(silencers).find(name => silencers[name]),
+    android.alarm === AndroidNotificationSetting.DISABLED && 'exactAlarms',
+  ].filter(Boolean);
 };
 
 // Notifee's own call does nothing on iOS.

@@ -1,10 +1,11 @@
 // What happens when a notification is delivered, tapped or answered, whether or
 // not the app is open.
-import { localDate, MINUTE } from '../../rules/dates';
+import { addDays, localDate, MINUTE } from '../../rules/dates';
 import { medicinesFrom } from '../../rules/medicines';
 import { markRecord } from '../../rules/records';
 import { lastRingOf } from '../../rules/reminderCover';
 import { withSnooze } from '../../rules/reminderLog';
+import { isCountedIn } from '../../rules/reminderPlan';
 import { NEWS } from '../../rules/reminderWording';
 import { dosesOn } from '../../rules/schedule';
 import { currentZone } from '../device/clock';
@@ -14,17 +15,20 @@ import { openNotebook } from '../storage/notebook';
 import { reconcile, reconcileWith } from './reconcile';
 import { openOnTap } from './taps';
 
-const tell = (name, { date, slot } = {}) =>
+const today = () => localDate(Date.now(), currentZone());
+
+const tell = (name, { date = '', slot = '' } = {}) =>
   announce({ ...NEWS[name], id: name, opens: 'Today', date, slot });
 
 /** Marks only the medicines that the notification counted, and none that is marked already. */
-const writeMarks = async ({ owner, date, slot, medicineIds }, status) => {
+const writeMarks = async (reminder, status) => {
+  const { owner, date, slot } = reminder;
   if (owner !== (await readOwner())) {
     return;
   }
   const notebook = openNotebook(owner);
   const counted = medicinesFrom((await notebook.load()).records).filter(
-    ({ id }) => medicineIds.includes(id),
+    ({ id }) => isCountedIn(reminder, id),
   );
   const marks = dosesOn(date, counted, {})
     .filter(dose => dose.slot === slot)
@@ -42,6 +46,11 @@ const markAs = status => async reminder => {
 
 const snooze = async reminder => {
   const { owner, date, slot } = reminder;
+  // Ringing for a dose of days ago could lead to taking it on top of today's.
+  if (date < addDays(today(), -1)) {
+    await Promise.all([tell('tooOld'), reconcile()]);
+    return;
+  }
   const { error } = await reconcileWith((log, { now, preferences }) => {
     const at = now + preferences.snoozeMin * MINUTE;
     return log.owner === owner ? withSnooze(log, { date, slot, at }) : log;
@@ -53,8 +62,7 @@ const snooze = async reminder => {
 
 const tap = ({ owner, kind, opens = 'Today', date, slot }) => {
   // A repeat speaks of today, so it never opens an earlier day.
-  const hasSlot =
-    kind === 'repeat' ? date === localDate(Date.now(), currentZone()) : slot;
+  const hasSlot = kind === 'repeat' ? date === today() : slot;
   openOnTap({ owner, screen: opens, params: hasSlot ? { date, slot } : {} });
 };
 

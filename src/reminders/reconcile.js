@@ -74,7 +74,7 @@ const bringIntoLine = async (status, amend) => {
   const view = {
     ...(await readView(owner)),
     ...clock,
-    exact: !status.obstacles.includes('exactAlarms'),
+    timing: status.obstacles.includes('exactAlarms') ? 'inexact' : 'exact',
     // After a force-stop, Android still lists alarms that it has dropped.
     afresh: justLaunched && !clock.followsWallClock,
   };
@@ -86,7 +86,10 @@ const bringIntoLine = async (status, amend) => {
   status.cover = changes.cover;
   status.movedAt = log.movedAt;
   status.justMoved = hasMoved(before, view);
-  const set = ringsOf(changes.pending.filter(one => !refused.includes(one)));
+  const set = ringsOf(
+    changes.pending.filter(one => !refused.includes(one)),
+    view,
+  );
   if (JSON.stringify({ ...log, set }) !== JSON.stringify(stored)) {
     await writeReminderLog({ ...log, set });
   }
