@@ -65,8 +65,10 @@ const newPhone = async (app, skew, { standIn, patient, written }) => {
       return write(app.saveRecords([note]), note);
     },
     sync: trySync,
-    markDuringSync: dose =>
-      Promise.all([trySync(), settle().then(() => mark(dose))]),
+    correctInFlight: async dose => {
+      await mark(dose);
+      await Promise.all([trySync(), settle().then(() => mark(dose))]);
+    },
     loseReply: async () => {
       standIn.loseNextReply(/POST \/api\/sync/);
       await trySync();
@@ -93,7 +95,7 @@ const STEPS = fc.array(
   fc.record({
     phone: fc.nat(2),
     does: fc.constantFrom(
-      ...['mark', 'mark', 'mark', 'note', 'sync', 'sync', 'markDuringSync'],
+      ...['mark', 'mark', 'mark', 'note', 'sync', 'sync', 'correctInFlight'],
       ...['loseReply', 'switchConnection', 'restart', 'dieDuringSync'],
     ),
     dose: fc.record({

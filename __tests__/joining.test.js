@@ -1,9 +1,17 @@
 import { phoneNotifications } from '@notifee/react-native';
 import { phoneStorage } from '@react-native-async-storage/async-storage';
-import { render, screen, userEvent } from '@testing-library/react-native';
+import {
+  fireEvent,
+  render,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 import { App } from '../App';
+import { addDays } from '../rules/dates';
 import { newMedicine } from '../rules/medicineChanges';
 import { aMark, stamped, sync } from '../server/__tests__/support/records';
+import { selectToday } from '../src/redux/slices/deviceSlice';
+import { selectDoubledNames } from '../src/redux/slices/syncSlice';
 import { signIn, signOut } from '../src/redux/thunks/account';
 import { addMedicine } from '../src/redux/thunks/medicines';
 import { saveRecords } from '../src/redux/thunks/notebook';
@@ -34,6 +42,12 @@ let records;
 const aspirin = () => entryFrom({ startDate: '2026-01-01' });
 const join = (onProgress = () => {}) =>
   store.dispatch(joinGuestNotebook(onProgress));
+
+const holdInCloud = entry =>
+  sync(
+    patient,
+    newMedicine(entry, { id: 'held', now: 1 }).map(one => stamped(one, 1)),
+  );
 
 const signInAsGuest = async () => {
   patient = await makePatient(standIn, { memberLinked: true });
@@ -96,6 +110,13 @@ test('a dose marked on a notification during the move comes too', async () => {
   });
 });
 
+test('a damaged guest notebook is not moved, and can still be kept apart', async () => {
+  phoneStorage.values.set('notebook/guest/pages/month/2020-01', 'damaged');
+  await expect(join()).rejects.toThrow('damaged');
+  expect(sessionOf(store).stage).toBe('asking');
+  expect(await onDevice(patient.id)).toEqual([]);
+});
+
 test('a notebook kept apart is untouched, and that account is not asked again', async () => {
   await store.dispatch(keepGuestNotebookApart());
   await store.dispatch(signOut());
@@ -105,21 +126,25 @@ test('a notebook kept apart is untouched, and that account is not asked again', 
   expect(await onDevice(GUEST)).toEqual(records);
 });
 
+test('a refill that follows a joined course is not taken for a double', async () => {
+  const today = selectToday(store.getState());
+  const course = startDate => entryFrom({ name: 'Iron', startDate, days: '7' });
+  await store.dispatch(addMedicine(course(today)));
+  await holdInCloud(course(addDays(today, 7)));
+  await join();
+  await synced(store);
+  expect(selectDoubledNames(store.getState())).toEqual([]);
+});
+
 test('a move that was cut short goes on at launch, and a medicine that is now listed twice is pointed out', async () => {
-  const held = newMedicine(
-    { ...aspirin(), name: 'ＡＳＰＩＲＩＮ' },
-    { id: 'held', now: 1 },
-  );
-  await sync(
-    patient,
-    held.map(record => stamped(record, 1)),
-  );
+  await holdInCloud({ ...aspirin(), name: 'ＡＳＰＩＲＩＮ' });
   phoneStorage.fail('write', 5);
   await expect(join()).rejects.toThrow('could not be saved');
   killApp();
 
   render(<App />);
   await screen.findByText('Listed twice: Aspirin', {}, { timeout: 15000 });
-  await userEvent.press(screen.getByRole('button', { name: 'Keep both' }));
-  expect(screen.queryByText(/Listed twice/)).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'Keep both' }));
+  await waitForElementToBeRemoved(() => screen.getByText(/Listed twice/));
+  screen.unmount();
 });

@@ -131,7 +131,19 @@ test('a 401 leads to sign-in and keeps the notebook, its alarms and its changes'
   expect(alarms()).toBeGreaterThan(0);
   await store.dispatch(signIn(patient));
   await synced(store);
+  // The test's own token expired too.
+  standIn.clock.advance(-31 * DAY);
   expect((await inCloud(patient)).at(-1).text).toBe('Dizzy');
+});
+
+test("another account cannot sign in over a lapsed one's reminders", async () => {
+  passDays(31);
+  bringToFront();
+  await expectSession({ stage: 'lapsed' });
+  await expect(
+    store.dispatch(signIn(await makePatient(standIn))),
+  ).rejects.toThrow('sign out under Me first');
+  expect(names()).toEqual(['Aspirin']);
 });
 
 test('after one person signs out and another in, nothing of the first is shown, rung or uploaded', async () => {

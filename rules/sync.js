@@ -57,13 +57,20 @@ export const afterPull = (stored, pulled) => {
     : {};
 };
 
-/** Running medicines that the guest notebook brought, by `joinedIds`, and the account already had. */
+const endsBefore = (one, other) =>
+  one.endDate !== null && one.endDate < other.startDate;
+
+/** Medicines that the guest notebook brought, by `joinedIds`, and that the account has for the same days. */
 export const doubledNames = (medicines, joinedIds, today) => {
   const own = medicines.filter(({ id }) => !joinedIds.includes(id));
+  const isDoubled = one =>
+    runningNamed(own, one.name, today).some(
+      twin => !endsBefore(one, twin) && !endsBefore(twin, one),
+    );
   return medicines
     .filter(one => joinedIds.includes(one.id) && isRunning(one, today))
-    .map(({ name }) => name)
-    .filter(name => runningNamed(own, name, today).length > 0);
+    .filter(isDoubled)
+    .map(({ name }) => name);
 };
 
 export const describeLastSync = (syncedAt, { today, zone }) => {

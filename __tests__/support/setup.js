@@ -5,6 +5,7 @@ import { phoneNotifications } from '@notifee/react-native';
 import { phoneStorage } from '@react-native-async-storage/async-storage';
 import { setConnected } from '@react-native-community/netinfo';
 import { setZone } from 'expo-localization';
+import { keychain } from 'react-native-encrypted-storage';
 
 jest.mock('expo-localization', () => {
   let timeZone;
@@ -29,6 +30,8 @@ jest.mock(
 
 beforeEach(() => {
   phoneStorage.reset();
+  keychain.values.clear();
+  keychain.locked = false;
   phoneNotifications.reset();
   setZone('Asia/Tokyo');
   setConnected(true);

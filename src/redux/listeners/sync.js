@@ -7,6 +7,8 @@ import {
 } from '../slices/deviceSlice';
 import { recordsStored, selectNotebookLoaded } from '../slices/notebookSlice';
 import { selectAccount, selectOwner } from '../slices/sessionSlice';
+import { selectDoubledNames, selectSync } from '../slices/syncSlice';
+import { endDoubleCheck } from '../thunks/afterMerging';
 import { notebookOf } from '../thunks/notebook';
 import { loadSyncStatus, syncNow } from '../thunks/sync';
 
@@ -28,6 +30,13 @@ const isChange = action =>
 const hasAccountNotebook = state =>
   selectNotebookLoaded(state) && selectOwner(state) !== GUEST;
 
+const joinedCleanly = state => {
+  const { joined, partial } = selectSync(state);
+  return (
+    joined.length > 0 && !partial && selectDoubledNames(state).length === 0
+  );
+};
+
 export const startSyncListeners = (listen, { dispatch, getState }) => {
   let timer;
   let running = false;
@@ -39,6 +48,9 @@ export const startSyncListeners = (listen, { dispatch, getState }) => {
     await dispatch(loadSyncStatus(notebookOf(getState())));
     if (selectAccount(getState())?.role === 'patient') {
       await dispatch(syncNow());
+      if (joinedCleanly(getState())) {
+        await dispatch(endDoubleCheck());
+      }
     }
   };
 

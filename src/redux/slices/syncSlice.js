@@ -1,4 +1,7 @@
-import { createSlice } from '@reduxjs/toolkit';
+import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { doubledNames } from '../../../rules/sync';
+import { selectToday } from './deviceSlice';
+import { selectMedicines } from './notebookSlice';
 
 export const syncSlice = createSlice({
   name: 'sync',
@@ -12,7 +15,9 @@ export const syncSlice = createSlice({
     partial: false,
     // Unsent changes, counted up to one more than a batch.
     waiting: 0,
+    // Note and allergy records whose text lost to another device's.
     displaced: [],
+    // Ids of the medicines that came with the guest notebook.
     joined: [],
   },
   reducers: {
@@ -23,3 +28,8 @@ export const syncSlice = createSlice({
 
 export const { syncChanged } = syncSlice.actions;
 export const { selectSync } = syncSlice.selectors;
+
+export const selectDoubledNames = createSelector(
+  [selectMedicines, state => selectSync(state).joined, selectToday],
+  doubledNames,
+);

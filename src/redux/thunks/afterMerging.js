@@ -29,7 +29,8 @@ export const addDisplacedText = record => async (dispatch, getState) => {
   await dispatch(discardDisplacedText(record));
 };
 
-export const keepDoubledMedicines = () => async (dispatch, getState) => {
+/** Stops looking for medicines that joining the guest notebook listed twice. */
+export const endDoubleCheck = () => async (dispatch, getState) => {
   const notebook = notebookOf(getState());
   await forgetJoined(notebook);
   await dispatch(loadSyncStatus(notebook));

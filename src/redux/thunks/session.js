@@ -31,6 +31,7 @@ import {
   isJoinOpen,
   notebookWiped,
   selectAccount,
+  selectLapsed,
   selectOwner,
   selectSession,
   sessionChanged,
@@ -136,21 +137,21 @@ export const continueAsGuest = () =>
     await dispatch(enter(null));
   });
 
-const retire = session =>
-  session?.profile.role === 'patient' &&
-  writeEndedToken(session.profile.id, session.token);
-
 const closeNotebook = state => selectOwner(state) && writeOwner(null);
 
 /** Takes up the { token, profile } that the server gave. */
 export const beginSession = session =>
   inTurn(async (dispatch, getState) => {
     const { id, role } = session.profile;
-    await retire(await readSessionIfAble());
+    // Going on would stop the open notebook's reminders without a word.
+    if (selectLapsed(getState()) && selectOwner(getState()) !== id) {
+      throw new Refusal(
+        'That is not the account whose record is open on this device. To change accounts, sign out under Me first.',
+      );
+    }
     await writeEndedToken(id, null);
     if (role === 'staff') {
       await closeNotebook(getState());
-      await writeSession(null);
     }
     await dispatch(
       role === 'patient' && (await canJoin(id))
@@ -170,6 +171,8 @@ const answerToJoining = work =>
 
 export const joinGuestNotebook = onProgress =>
   answerToJoining(async (session, dispatch) => {
+    // A damaged page has to show itself while the other answer is still open.
+    await openNotebook(GUEST).eachPage(() => {});
     await dispatch(change({ ...session, stage: 'joining' }));
     await moveGuestNotebook(session.profile.id, paced(onProgress));
   });
@@ -197,7 +200,9 @@ export const endSession = () =>
   inTurn(async (dispatch, getState) => {
     const session = await readSessionIfAble();
     await clearExports();
-    await retire(session);
+    if (session?.profile.role === 'patient') {
+      await writeEndedToken(session.profile.id, session.token);
+    }
     await closeNotebook(getState());
     await dispatch(change(null));
     return session;

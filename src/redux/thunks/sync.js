@@ -105,7 +105,9 @@ const refusalOf = count =>
 
 const sync = notebook => async dispatch => {
   const run = () =>
-    exchangeAll(notebook, share => dispatch(show(notebook, { share })));
+    exchangeAll(notebook, share =>
+      dispatch(show(notebook, { share, error: null })),
+    );
   let error;
   try {
     checkSignedIn(notebook);

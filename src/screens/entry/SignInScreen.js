@@ -39,11 +39,15 @@ export const SignInScreen = ({ navigation }) => {
         />
       )}
       <Text kind="detail" tone="muted" center>
-        Forgotten your password? Ask at your pharmacy.{'\n'}
-        {owner
-          ? 'Staff sign in here too, which stops the reminders on this device.'
-          : 'Pharmacy staff sign in here too.'}
+        Forgotten your password? Ask at your pharmacy.
       </Text>
+      {!lapsed && (
+        <Text kind="detail" tone="muted" center>
+          Pharmacy staff sign in here too.
+          {owner &&
+            ' While they are signed in, this device gives no reminders.'}
+        </Text>
+      )}
     </EntryFrame>
   );
 };

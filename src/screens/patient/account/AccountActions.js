@@ -9,6 +9,7 @@ import {
 } from '../../../redux/slices/sessionSlice';
 import { selectSync } from '../../../redux/slices/syncSlice';
 import { deleteAccount, signOut } from '../../../redux/thunks/account';
+import { SyncCard } from './SyncCard';
 
 const signOutQuestion = waiting => ({
   title: 'Sign out?',
@@ -43,23 +44,26 @@ export const AccountActions = () => {
   const after = (question, task) => async () =>
     (await ask(question)) && task.run();
   return (
-    <Card title="Account">
-      <Button
-        kind="outline"
-        icon="logout"
-        title="Sign out"
-        busy={leave.busy}
-        onPress={after(signOutQuestion(waiting), leave)}
-      />
-      {account && (
+    <>
+      <SyncCard canSync={!lapsed} />
+      <Card title="Account">
         <Button
-          kind="danger"
-          icon="trash-can-outline"
-          title="Delete account"
-          busy={erase.busy}
-          onPress={after(DELETE_QUESTION, erase)}
+          kind="outline"
+          icon="logout"
+          title="Sign out"
+          busy={leave.busy}
+          onPress={after(signOutQuestion(waiting), leave)}
         />
-      )}
-    </Card>
+        {account && (
+          <Button
+            kind="danger"
+            icon="trash-can-outline"
+            title="Delete account"
+            busy={erase.busy}
+            onPress={after(DELETE_QUESTION, erase)}
+          />
+        )}
+      </Card>
+    </>
   );
 };

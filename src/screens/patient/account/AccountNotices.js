@@ -1,21 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
 import { formatDate } from '../../../../rules/dates';
-import { doubledNames, versionOf } from '../../../../rules/sync';
+import { versionOf } from '../../../../rules/sync';
 import { listOf } from '../../../../rules/wording';
 import { Card } from '../../../components/layout';
 import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { useTask } from '../../../hooks/useTask';
-import { selectToday } from '../../../redux/slices/deviceSlice';
-import { selectMedicines } from '../../../redux/slices/notebookSlice';
 import { selectLapsed } from '../../../redux/slices/sessionSlice';
-import { selectSync } from '../../../redux/slices/syncSlice';
+import {
+  selectDoubledNames,
+  selectSync,
+} from '../../../redux/slices/syncSlice';
 import {
   addDisplacedText,
   discardDisplacedText,
-  keepDoubledMedicines,
+  endDoubleCheck,
 } from '../../../redux/thunks/afterMerging';
 import { syncNow } from '../../../redux/thunks/sync';
 
@@ -84,12 +85,8 @@ const DisplacedText = ({ record }) => (
 
 const DoubledMedicines = () => {
   const navigation = useNavigation();
-  const names = doubledNames(
-    useSelector(selectMedicines),
-    useSelector(selectSync).joined,
-    useSelector(selectToday),
-  );
-  const keep = useAction('Keep both', keepDoubledMedicines);
+  const names = useSelector(selectDoubledNames);
+  const keep = useAction('Keep both', endDoubleCheck);
   const check = {
     title: 'See medicines',
     onPress: () => navigation.navigate('Medicines'),

@@ -6,11 +6,7 @@ import { LinkIdButton } from '../../../components/IdButton';
 import { Card, Fact } from '../../../components/layout';
 import { Person } from '../../../components/Person';
 import { Text } from '../../../components/Text';
-import {
-  selectLapsed,
-  selectSession,
-} from '../../../redux/slices/sessionSlice';
-import { SyncCard } from './SyncCard';
+import { selectSession } from '../../../redux/slices/sessionSlice';
 
 const Profile = ({ name, email, memberNo, birthDate, idLinked }) => {
   const navigation = useNavigation();
@@ -49,11 +45,5 @@ const SignedOut = ({ email }) => {
 
 export const ProfileCard = () => {
   const { account, email } = useSelector(selectSession);
-  const lapsed = useSelector(selectLapsed);
-  return (
-    <>
-      {account ? <Profile {...account} /> : <SignedOut email={email} />}
-      {(account || lapsed) && <SyncCard canSync={!lapsed} />}
-    </>
-  );
+  return account ? <Profile {...account} /> : <SignedOut email={email} />;
 };
