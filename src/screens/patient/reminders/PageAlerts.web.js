@@ -12,11 +12,10 @@ const TITLES = { ...BUTTON_TITLES, tap: 'Open' };
 
 const PageAlert = ({ reminder }) => (
   <Card role="alert" aria-label={reminder.title} style={styles.alert}>
-    <Row gap={12} style={styles.head}>
+    <Row>
       <RoundIcon name="bell-ring-outline" size={44} />
-      <Column grow gap={0}>
+      <Column grow>
         <Text kind="heading">{reminder.title}</Text>
-        <Text>{reminder.body}</Text>
       </Column>
       <IconButton
         icon="close"
@@ -24,6 +23,7 @@ const PageAlert = ({ reminder }) => (
         onPress={() => pageAlerts.close(reminder)}
       />
     </Row>
+    <Text>{reminder.body}</Text>
     <Row wrap gap={6}>
       {[...(BUTTONS[reminder.kind] ?? []), 'tap'].map(action => (
         <Button
@@ -55,7 +55,6 @@ export const PageAlerts = () => {
 const styles = StyleSheet.create({
   tray: { flexGrow: 0, maxHeight: '50%', backgroundColor: palette.accent },
   alerts: { padding: 8, gap: 8 },
-  alert: { padding: 12 },
-  head: { alignItems: 'flex-start' },
+  alert: { padding: 12, gap: 8 },
   button: { flexGrow: 1, minHeight: TOUCH_TARGET, paddingHorizontal: 8 },
 });
