@@ -1,6 +1,8 @@
 // What staff send to publish a dispensing, for their form and the server.
 import * as z from 'zod';
 import { memberNo } from './account.js';
+import { asDispensed, overlaps } from './dispensing/courses.js';
+import { isSameDrug, isSameStrength } from './dispensing/drugs.js';
 import * as field from './fields.js';
 import { LIMITS } from './limits.js';
 import { AS_NEEDED, isStandardSlot } from './slots.js';
@@ -15,6 +17,17 @@ const line = field.entry.refine(
   },
 );
 
+const isListedTwice = (one, other) =>
+  isSameDrug(one, other) &&
+  isSameStrength(one, other) &&
+  overlaps(asDispensed(one), asDispensed(other)) &&
+  one.plan?.slots.some(slot => other.plan?.slots.includes(slot));
+
+const doubledIn = lines =>
+  lines.find((one, n) =>
+    lines.slice(0, n).some(other => isListedTwice(one, other)),
+  );
+
 export const findPatientSchema = z.object({ memberNo });
 
 export const publishSchema = z.object({
@@ -28,5 +41,10 @@ export const publishSchema = z.object({
     .max(
       LIMITS.runningMedicines,
       `A dispensing can have up to ${LIMITS.runningMedicines} medicines.`,
-    ),
+    )
+    .refine(lines => !doubledIn(lines), {
+      when: ({ issues }) => issues.length === 0,
+      error: ({ input }) =>
+        `${doubledIn(input).name} is listed twice for the same days and time. Remove one, or change its start date.`,
+    }),
 });

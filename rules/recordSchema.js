@@ -18,6 +18,8 @@ const KINDS = {
       source: field.source,
       dispensingId: field.id.nullable(),
       dispensedOn: field.date.nullable(),
+      // The name and strength as dispensed, by which a refill is known after a rename.
+      dispensedAs: field.freeText.default(''),
       productCode: field.productCode.nullable(),
       ingredients: field.ingredients.nullable(),
       lookupPending: z.boolean(),

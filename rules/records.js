@@ -17,6 +17,7 @@ export const medicineRecord = (id, fields) =>
     source: 'manual',
     dispensingId: null,
     dispensedOn: null,
+    dispensedAs: '',
     strength: '',
     usageText: '',
     effects: '',

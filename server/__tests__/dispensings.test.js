@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE } from '../../rules/dates.js';
+import { datesBetween, MINUTE } from '../../rules/dates.js';
 import {
   aDispensing,
   aLine,
@@ -82,8 +82,8 @@ test('blank effects and precautions fill from the product of that exact name', a
   const { lines } = await publish(staff, patient, {
     lines: [
       aLine({ name }),
-      aLine({ name, effects: 'For the knee' }),
-      aLine({ name: 'Sample Pain Relief' }),
+      aLine({ name, strength: '', effects: 'For the knee' }),
+      aLine({ name: 'Sample Pain' }),
     ],
   });
   assert.deepEqual(
@@ -111,11 +111,19 @@ test('a line that a notebook could not follow is refused, and names its field', 
   assert.deepEqual(await recent(staff), []);
 });
 
+test('a medicine entered twice is refused, but the steps of a taper are not', async t => {
+  const { staff, patient } = await atTheCounter(t);
+  const sending = second =>
+    send(staff, aDispensing(patient, { lines: [aLine(), aLine(second)] }));
+  assert.match((await sending({ days: 7 })).body.message, /listed twice/);
+  assert.equal((await sending({ startDate: '2027-03-10' })).status, 201);
+});
+
 test('a pull pages through everything once, and brings a withdrawal once', async t => {
   const { staff, patient } = await atTheCounter(t);
   const published = [];
-  for (let n = 0; n < 21; n++) {
-    published.push(await publish(staff, patient));
+  for (const dispensedOn of datesBetween('2027-01-01', '2027-01-21')) {
+    published.push(await publish(staff, patient, { dispensedOn }));
   }
   const first = await pull(patient);
   const second = await pull(patient, first.cursor);

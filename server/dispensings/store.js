@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 
 const RECENT = 50;
 const PAGE = 20;
@@ -57,6 +57,17 @@ export const dispensingStore = ({ db, now }) => {
     `UPDATE dispensings SET withdrawn_at = :now, seq = ${NEXT_SEQ}
      WHERE id = :id AND withdrawn_at IS NULL`,
   );
+  const standingOfSameDay = db
+    .prepare(
+      `SELECT id FROM dispensings
+       WHERE user_id = :userId AND withdrawn_at IS NULL AND body ->> 'dispensedOn' =
+         (SELECT body ->> 'dispensedOn' FROM dispensings WHERE id = :id)
+       ORDER BY seq`,
+    )
+    .pluck();
+  const sendAgain = db.prepare(
+    `UPDATE dispensings SET seq = ${NEXT_SEQ} WHERE id = :id`,
+  );
 
   return {
     /** What a store has already published under a key, as { digest, dispensing }. */
@@ -66,19 +77,24 @@ export const dispensingStore = ({ db, now }) => {
     },
 
     publish: ({ content, ...columns }) => {
-      const id = randomUUID();
+      // Short, because every mark of every line repeats it.
+      const id = randomBytes(10).toString('hex');
       insert.run({ ...columns, id, now: now(), body: JSON.stringify(content) });
       return dispensingOf(byId.get(id));
     },
 
     /** Undefined unless the store published it. */
-    withdraw: (storeId, id) => {
-      const userId = patientOf.get(storeId, id);
-      if (userId) {
-        withdraw.run({ id, userId, now: now() });
-        return dispensingOf(byId.get(id));
+    withdraw: db.transaction((storeId, id) => {
+      const change = { id, userId: patientOf.get(storeId, id), now: now() };
+      if (change.userId && withdraw.run(change).changes > 0) {
+        // A notebook keeps one course for a dispensing that was published
+        // twice, so the copy that stands has to take that course over.
+        for (const other of standingOfSameDay.all(change)) {
+          sendAgain.run({ ...change, id: other });
+        }
       }
-    },
+      return change.userId && dispensingOf(byId.get(id));
+    }).immediate,
 
     recent: storeId => ofStore.all(storeId).map(dispensingOf),
 
