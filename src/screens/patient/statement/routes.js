@@ -1,1 +1,7 @@
-export const statementRoutes = {};
+import { ReviewDispensingScreen } from './ReviewDispensingScreen';
+import { ScanStatementScreen } from './ScanStatementScreen';
+
+export const statementRoutes = {
+  ScanStatement: ScanStatementScreen,
+  ReviewDispensing: ReviewDispensingScreen,
+};
