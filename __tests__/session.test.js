@@ -4,6 +4,7 @@ import { setConnected } from '@react-native-community/netinfo';
 import { phoneFiles } from 'react-native-blob-util';
 import { keychain } from 'react-native-encrypted-storage';
 import { DAY } from '../rules/dates';
+import { caller } from '../server/__tests__/support/fromJest.cjs';
 import { aNote } from '../server/__tests__/support/records';
 import { server } from '../src/api/client';
 import { selectMedicines } from '../src/redux/slices/notebookSlice';
@@ -131,9 +132,8 @@ test('a 401 leads to sign-in and keeps the notebook, its alarms and its changes'
   expect(alarms()).toBeGreaterThan(0);
   await store.dispatch(signIn(patient));
   await synced(store);
-  // The test's own token expired too.
-  standIn.clock.advance(-31 * DAY);
-  expect((await inCloud(patient)).at(-1).text).toBe('Dizzy');
+  const call = caller(standIn, server.defaults.token);
+  expect((await inCloud({ call })).at(-1).text).toBe('Dizzy');
 });
 
 test("another account cannot sign in over a lapsed one's reminders", async () => {

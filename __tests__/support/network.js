@@ -3,11 +3,6 @@ import { AxiosError } from 'axios';
 import { request } from 'node:http';
 import { buffer } from 'node:stream/consumers';
 import { phoneFiles } from 'react-native-blob-util';
-// eslint-disable-next-line @react-native/no-deep-imports -- it has no top-level export
-import PhoneFormData from 'react-native/Libraries/Network/FormData';
-
-// The phone's FormData takes a file as { uri, name, type }.
-global.FormData = PhoneFormData;
 
 const BOUNDARY = 'phone-form-boundary';
 
@@ -31,7 +26,7 @@ const multipart = form =>
 
 const send = async (url, config) => {
   const { method, data, signal, responseType } = config;
-  const isForm = data instanceof PhoneFormData;
+  const isForm = data instanceof FormData;
   const headers = config.headers.toJSON();
   if (isForm) {
     headers['Content-Type'] = `multipart/form-data; boundary=${BOUNDARY}`;

@@ -6,6 +6,8 @@ import { phoneStorage } from '@react-native-async-storage/async-storage';
 import { setConnected } from '@react-native-community/netinfo';
 import { setZone } from 'expo-localization';
 import { keychain } from 'react-native-encrypted-storage';
+// eslint-disable-next-line @react-native/no-deep-imports -- it has no top-level export
+import PhoneFormData from 'react-native/Libraries/Network/FormData';
 
 jest.mock('expo-localization', () => {
   let timeZone;
@@ -27,6 +29,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The phone's FormData takes a file as { uri, name, type }. Axios reads this as it loads.
+global.FormData = PhoneFormData;
 
 beforeEach(() => {
   phoneStorage.reset();
