@@ -1,7 +1,12 @@
 // The fewest changes that take a phone from what it holds to what is planned.
 import { HOUR } from './dates.js';
 import { lastRingOf } from './reminderCover.js';
-import { contentOf, isCountedIn, planReminders } from './reminderPlan.js';
+import {
+  contentOf,
+  isCountedIn,
+  planReminders,
+  slotReminder,
+} from './reminderPlan.js';
 import { openSlots, slotFor } from './reminderSlots.js';
 
 const isSame = (one, other) =>
@@ -25,8 +30,9 @@ const stillStanding = (reminder, open, view) => {
   if (!found || (!isFresh && nextHasBegun())) {
     return false;
   }
+  // Its date is known now, and a week on it would be mistaken.
   if (ring.kind === 'repeat') {
-    return reminder;
+    return slotReminder('alarm', found, view);
   }
   const doses = found.doses.filter(dose => isCountedIn(ring, dose.medicineId));
   return (

@@ -47,7 +47,7 @@ const reminder = (kind, name, when, content, { owner, zone, timing }) => ({
   timing,
 });
 
-const slotReminder = (kind, open, view) =>
+export const slotReminder = (kind, open, view) =>
   reminder(
     kind,
     `${open.date}/${open.slot.id}`,

@@ -52,7 +52,8 @@ const snooze = async reminder => {
     return;
   }
   const { error } = await reconcileWith((log, { now, preferences }) => {
-    const at = now + preferences.snoozeMin * MINUTE;
+    // iOS drops milliseconds, and would ring just before the snooze was due.
+    const at = now - (now % 1000) + preferences.snoozeMin * MINUTE;
     return log.owner === owner ? withSnooze(log, { date, slot, at }) : log;
   });
   if (error) {
@@ -84,10 +85,9 @@ export const answer = async (action, reminder) => {
     }
     return;
   }
-  const ring = lastRingOf(reminder, Date.now());
-  const press = JSON.stringify([action, ring]);
+  const press = JSON.stringify([action, reminder]);
   if (!answered.has(press)) {
     answered.add(press);
-    await PRESSES[action](ring);
+    await PRESSES[action](lastRingOf(reminder, Date.now()));
   }
 };

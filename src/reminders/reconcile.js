@@ -21,7 +21,7 @@ const watchers = new Set();
 let waitingRun = null;
 let justLaunched = false;
 
-/** Calls back after each run with what remindersSlice holds. Returns a way to stop. */
+/** Calls back after each run with its `owner` and what remindersSlice holds. Returns a way to stop. */
 export const watchReminders = watcher => {
   watchers.add(watcher);
   return () => watchers.delete(watcher);
@@ -59,6 +59,7 @@ const apply = async changes => {
 /** Fills in `status` as it goes, so that a failure keeps what was learnt before it. */
 const bringIntoLine = async (status, amend) => {
   const owner = await readOwner();
+  status.owner = owner;
   const stored = await readReminderLog();
   const changedHands = !owner || (stored !== null && stored.owner !== owner);
   const phone = await clearOthers(owner, changedHands);

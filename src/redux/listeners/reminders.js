@@ -38,7 +38,7 @@ const needsReconciling = (action, state, before) =>
 const hasAlarms = state => selectReminders(state).cover !== null;
 
 /** Keeps the phone's alarms in step with the notebook while the app is open. */
-export const startReminderListeners = (listen, { dispatch }) => {
+export const startReminderListeners = (listen, { dispatch, getState }) => {
   listen({ predicate: needsReconciling, effect: reconcile });
   listen({
     predicate: (action, state, before) =>
@@ -48,7 +48,12 @@ export const startReminderListeners = (listen, { dispatch }) => {
   });
 
   const stops = [
-    watchReminders(status => dispatch(remindersChecked(status))),
+    watchReminders(status => {
+      // A run can outlast the owner that it began with.
+      if (!status.owner || status.owner === selectOwner(getState())) {
+        dispatch(remindersChecked(status));
+      }
+    }),
     handleInForeground(answer),
   ];
   reconcileAtLaunch();

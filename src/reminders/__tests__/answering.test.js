@@ -142,6 +142,15 @@ describe.each(['ios', 'android'])('on %s', os => {
     },
   );
 
+  test('a snooze is set for a whole second, as iOS keeps no more', async () => {
+    await add({ days: '1' });
+    await waitUntil('2027-02-10 08:00');
+    const rangAt = Date.now();
+    jest.setSystemTime(rangAt + 999);
+    await press('Snooze');
+    expect(phone.nextAlarmAt()).toBe(rangAt + 600000);
+  });
+
   test('a snooze stands while one of its medicines is unmarked, and then goes', async () => {
     const snoozes = () =>
       [...phone.pending.values()]

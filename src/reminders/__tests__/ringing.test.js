@@ -20,6 +20,7 @@ import {
   moveSlot,
   phone,
   press,
+  reopen,
   ringTimes,
   select,
   slotNamed,
@@ -245,6 +246,18 @@ describe('within the 64 requests of iOS', () => {
     expect(
       ringTimes().filter(time => /^02-(1[08] 08|2[234])/.test(time)),
     ).toEqual([]);
+  });
+
+  test('once the app runs, a repeat on show quietly becomes dated, and does not ring beside its successor', async () => {
+    await add({ slots: await timesADay(8) });
+    killApp();
+    await waitUntil('2027-02-12 08:30');
+    await reopen();
+    expect(displayed()).toEqual(['Morning, 08:00: 1 medicine for Fri 12 Feb']);
+
+    killApp();
+    await waitUntil('2027-02-20 07:00');
+    expect(ringTimes()).toHaveLength(10 * 8);
   });
 
   test("snoozing a repeat in its second week gives a dated reminder for that week's dose", async () => {
