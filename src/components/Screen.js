@@ -116,6 +116,7 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
   },
   titleRow: {
+    alignContent: 'center',
     minHeight: 64,
     paddingLeft: 16,
     paddingRight: 12,
