@@ -165,7 +165,7 @@ test('Acceptance check 8: Pharmacist ready', async ({
   await look(counter, 'queue-photo');
   await answer(counter, 'Close');
   await look(counter, 'queue-item');
-  await button(counter, 'Ready').click();
+  await button(counter, 'Ready').dblclick({ delay: 200 });
 
   const push = page.getByRole('alert', { name: 'Your prescription is ready' });
   await button(push, 'Open').click();
@@ -274,6 +274,10 @@ test('a queued send survives a restart, and comes back as a draft if the pharmac
   await page.goto('/');
   await openTab(page, 'Prescriptions');
 
+  const push = page.getByRole('alert', {
+    name: 'Your prescription was not sent',
+  });
+  await expect(push).toBeVisible();
   await card(page, CENTRAL, 'draft').click();
   await expect(shown(page, 'does not take prescriptions')).toBeVisible();
   await look(page, 'prescription-draft');
@@ -290,6 +294,7 @@ test('a queued send survives a restart, and comes back as a draft if the pharmac
   await button(page, 'Send').click();
 
   await expect(card(page, LONG_NAME, 'sent')).toBeVisible();
+  await expect(push).toBeHidden();
   await look(page, 'prescriptions');
   expect(rowCounts(standIn)).toEqual([1, 1, 1]);
 });
@@ -314,6 +319,8 @@ test('the form names what is wrong, and a denied camera leads to the library', a
     /The limit is 200/,
   ]);
   await look(page, 'prescription-form-errors');
+  await textbox(page, 'Pickup date').fill('2099-01-01');
+  await expect(shown(page, 'That time has passed')).toBeHidden();
 
   await chooseFromLibrary(page, Buffer.from('not a picture'));
   await expect(shown(page, 'could not be read as a photo')).toBeVisible();

@@ -3,9 +3,12 @@ import { runInBackground } from '../device/backgroundFetch';
 import { PushChannel } from '../device/PushChannel';
 import { createStore } from '../redux/store';
 import { sendQueued } from '../redux/thunks/sending';
+import { reconcile } from '../reminders/reconcile';
 import { announceStatus } from '../utils/requestNews';
 
 const checkWhileClosed = async () => {
+  // The app's one background task, so it also tops up the alarms.
+  await reconcile();
   const account = await resumeAccount();
   if (account?.role === 'patient') {
     // News first: an upload may use up the 30 seconds that the system allows.

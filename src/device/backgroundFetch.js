@@ -14,7 +14,6 @@ export const runInBackground = work => {
   );
   const settings = {
     minimumFetchInterval: 15,
-    requiredNetworkType: BackgroundFetch.NETWORK_TYPE_ANY,
     stopOnTerminate: false,
     startOnBoot: true,
     enableHeadless: true,

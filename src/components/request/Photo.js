@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
   thumbnail: {
     width: 64,
     height: 64,
+    borderStyle: 'solid',
     borderWidth: 1,
     borderColor: palette.track,
     borderRadius: radius.badge,

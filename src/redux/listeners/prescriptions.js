@@ -18,7 +18,6 @@ import {
   selectOwner,
 } from '../slices/sessionSlice';
 import { bringInStep } from '../thunks/sending';
-import { isBackInTouch } from './sync';
 
 const FIRST_RETRY = 2000;
 const LONGEST_RETRY = 2 * MINUTE;
@@ -72,7 +71,8 @@ export const startPrescriptionListeners = (listen, store) => {
     predicate: (action, state, before) =>
       patientOf(state) !== patientOf(before) ||
       requestsOutOfStep.match(action) ||
-      isBackInTouch(action, state, before),
+      appForegrounded.match(action) ||
+      selectOnline(state) !== selectOnline(before),
     effect: async (action, { cancelActiveListeners, delay }) => {
       cancelActiveListeners();
       let retryIn = FIRST_RETRY;

@@ -1,5 +1,6 @@
 // The patient's prescription requests. Staff screens keep theirs in the screen.
 import { createAction, createSelector, createSlice } from '@reduxjs/toolkit';
+import { connectionChanged } from './deviceSlice';
 
 /** The list grows by this many, and this many are kept for use offline. */
 export const REQUESTS_A_PAGE = 20;
@@ -23,6 +24,11 @@ export const prescriptionsSlice = createSlice({
   reducers: {
     prescriptionsChanged: (state, { payload }) => ({ ...state, ...payload }),
   },
+  // "You're offline" must not stay up through a slow upload.
+  extraReducers: builder =>
+    builder.addCase(connectionChanged, (state, { payload: online }) => {
+      state.problem = online ? null : state.problem;
+    }),
   selectors: {
     selectPrescriptions: state => state,
     selectPharmacies: state => state.pharmacies,

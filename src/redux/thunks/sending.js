@@ -9,7 +9,11 @@ import { getRequest, putRequest, putStatus } from '../../api/prescriptions';
 import { askPermission } from '../../device/notifications';
 import { openRequests, without } from '../../storage/requests';
 import { explain } from '../../utils/explain';
-import { announceNotCancelled } from '../../utils/requestNews';
+import {
+  announceNotCancelled,
+  announceNotSent,
+  dismissNews,
+} from '../../utils/requestNews';
 import { selectOnline } from '../slices/deviceSlice';
 import { requestsOutOfStep } from '../slices/prescriptionsSlice';
 import { selectOwner } from '../slices/sessionSlice';
@@ -48,8 +52,12 @@ const confirm =
     ),
   });
 
+// This and `cancelLate` resolve to the change that their outcome calls for.
 const upload = async (owner, queued) => {
-  const backToDraft = problem => amend(queued.id, { status: 'draft', problem });
+  const backToDraft = async problem => {
+    await announceNotSent(queued.id);
+    return amend(queued.id, { status: 'draft', problem });
+  };
   if (queued.photos.includes(null)) {
     return backToDraft('A photo is no longer on this device. Add it again.');
   }
@@ -117,6 +125,7 @@ export const queueRequest = (id, fields) => async (dispatch, getState) => {
   const owner = selectOwner(getState());
   const request = { ...fields, id, status: 'queued', createdAt: Date.now() };
   dispatch(showFor(owner, await openRequests(owner).add(request)));
+  await dismissNews(id);
   dispatch(requestsOutOfStep());
   // For the news that it is ready. The list shows that whatever the answer.
   askPermission().catch(() => {});

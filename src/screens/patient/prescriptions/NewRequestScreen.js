@@ -60,7 +60,8 @@ export const NewRequestScreen = ({ navigation, route }) => {
     defaultValues: requestFormValues(draft, now, zone),
     resolver: zodResolver(requestFormSchema(now, zone)),
   });
-  const { control, formState, setValue } = form;
+  const { control, formState, setValue, clearErrors } = form;
+  const [when, date] = form.watch(['pickup.when', 'pickup.date']);
   const adding = useAddPhotos(form);
   const allowLeaving = useLeaveGuard(formState.isDirty);
 
@@ -72,6 +73,11 @@ export const NewRequestScreen = ({ navigation, route }) => {
       });
     }
   }, [pharmacy, setValue]);
+
+  // "That time has passed" stands by the time, but either of these can mend it.
+  useEffect(() => {
+    clearErrors('pickup');
+  }, [when, date, clearErrors]);
 
   const send = useTask(
     form.handleSubmit(async fields => {
@@ -129,7 +135,7 @@ export const NewRequestScreen = ({ navigation, route }) => {
           label="Preferred pickup time"
           options={WHENS}
         />
-        {form.watch('pickup.when') === 'at' && (
+        {when === 'at' && (
           <>
             <FormField
               as={DateField}

@@ -82,7 +82,7 @@ export const PrescriptionsScreen = ({ navigation }) => {
         ) : null,
       }}
     >
-      <SendingProblem />
+      {problem && <SendingProblem />}
     </Screen>
   );
 };

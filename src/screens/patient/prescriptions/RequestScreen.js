@@ -21,7 +21,7 @@ import { SendingProblem } from './SendingProblem';
 const MEANINGS = {
   draft: 'The pharmacy does not have this.',
   queued:
-    'The pharmacy does not have this yet. It will be sent as soon as there is a connection.',
+    'This is waiting on your device. It will be sent as soon as there is a connection.',
   sent: 'It has reached the pharmacy, which has not opened it yet.',
   received: 'The pharmacy has opened it. To change or cancel it, contact them.',
   preparing: 'The pharmacy is preparing your medicine.',

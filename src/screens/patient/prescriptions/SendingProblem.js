@@ -11,13 +11,13 @@ export const SendingProblem = () => {
   const online = useSelector(selectOnline);
   const { problem, unsent } = useSelector(selectPrescriptions);
   const retry = useTask(() => dispatch(bringInStep()));
-  if (online && !problem) {
+  if (!problem) {
     return null;
   }
   return (
     <Notice
       icon="cloud-off-outline"
-      title={online ? problem : "You're offline"}
+      title={problem}
       actions={
         online
           ? [{ title: 'Try again', busy: retry.busy, onPress: retry.run }]

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatDate } from '../../../../rules/dates';
 import { Refusal } from '../../../../rules/refusal';
-import { canMove } from '../../../../rules/requestStatus';
+import { canMove, isClosed } from '../../../../rules/requestStatus';
 import { Button } from '../../../components/Button';
 import { Fact, Row } from '../../../components/layout';
 import { Loading } from '../../../components/Loading';
@@ -21,14 +21,14 @@ import {
 import { RejectSheet } from './RejectSheet';
 import { senderOf } from './sender';
 
-const MOVES = [
-  { to: 'rejected', title: 'Reject', kind: 'danger' },
-  { to: 'preparing', title: 'Preparing', kind: 'outline' },
-  { to: 'ready', title: 'Ready' },
-  { to: 'picked_up', title: 'Picked up' },
-];
+// Each keeps its place, so that a double click cannot take two steps.
+const STEPS = {
+  preparing: 'Preparing',
+  ready: 'Ready',
+  picked_up: 'Picked up',
+};
 
-const Details = ({ request, onPublish }) => {
+const Details = ({ request, onPublish, onReject }) => {
   const { status, memberNo, birthDate } = request;
   const isCancelled = status === 'cancelled';
   return (
@@ -46,14 +46,25 @@ const Details = ({ request, onPublish }) => {
           </Row>
         )}
       </RequestFacts>
-      {memberNo && !isCancelled && status !== 'rejected' && (
-        <Button
-          kind="outline"
-          icon="send-outline"
-          title="Publish dispensing"
-          onPress={onPublish}
-        />
-      )}
+      <Row wrap>
+        {memberNo && !isCancelled && status !== 'rejected' && (
+          <Button
+            kind="outline"
+            icon="send-outline"
+            title="Publish dispensing"
+            onPress={onPublish}
+            style={styles.wide}
+          />
+        )}
+        {canMove(status, 'rejected', 'staff') && (
+          <Button
+            kind="danger"
+            title="Reject"
+            onPress={onReject}
+            style={styles.wide}
+          />
+        )}
+      </Row>
       {!isCancelled && <SentPhotos request={request} />}
     </>
   );
@@ -81,24 +92,24 @@ export const QueueItemScreen = ({ navigation, route }) => {
   };
   const move = useTask(moveTo);
 
-  const buttons = MOVES.filter(
-    ({ to }) => request && canMove(request.status, to, 'staff'),
-  ).map(({ to, ...look }) => (
-    <Button
-      key={to}
-      {...look}
-      disabled={move.busy}
-      onPress={() => (to === 'rejected' ? setRejecting(true) : move.run(to))}
-      style={styles.move}
-    />
-  ));
+  const steps = request && !isClosed(request.status) && (
+    <Row wrap>
+      {Object.entries(STEPS).map(([to, title]) => (
+        <Button
+          key={to}
+          kind={to === 'preparing' ? 'outline' : 'main'}
+          title={title}
+          disabled={move.busy || !canMove(request.status, to, 'staff')}
+          onPress={() => move.run(to)}
+          style={styles.step}
+        />
+      ))}
+    </Row>
+  );
 
   return (
     <>
-      <Screen
-        title="Prescription"
-        footer={buttons.length > 0 && <Row wrap>{buttons}</Row>}
-      >
+      <Screen title="Prescription" footer={steps}>
         {(error || request === undefined) && (
           <Loading error={error} retry={retry} />
         )}
@@ -110,6 +121,7 @@ export const QueueItemScreen = ({ navigation, route }) => {
         {request && (
           <Details
             request={request}
+            onReject={() => setRejecting(true)}
             onPublish={() =>
               navigation.navigate('PublishDispensing', {
                 memberNo: request.memberNo,
@@ -129,5 +141,6 @@ export const QueueItemScreen = ({ navigation, route }) => {
 
 const styles = StyleSheet.create({
   member: { rowGap: 12 },
-  move: { flexGrow: 1, minHeight: 56 },
+  wide: { flexGrow: 1 },
+  step: { flexGrow: 1, minHeight: 56, paddingHorizontal: 8 },
 });
