@@ -184,6 +184,7 @@ test("a long-term medicine runs low with three days' stock, and a short course n
   expect(low('2027-02-01')).toEqual([]);
 
   await takeMornings('2027-02-02', '2027-02-02');
+  expect(low('2027-02-02')).toEqual([['Long', 3]]);
   app = await openAt('2027-02-03 07:00');
   expect(low('2027-02-03')).toEqual([['Long', 3]]);
 });

@@ -62,11 +62,17 @@ const isLongTerm = ({ startDate, endDate, stoppedOn }) =>
 export const runningLow = (medicines, takenTotals, { today, days }) => {
   // Skips are left out, so the notice cannot come and go while a dose is tapped.
   const taken = byDay(
-    datesBetween(today, addDays(today, LOW_STOCK_DAYS))
+    datesBetween(today, addDays(today, LOW_STOCK_DAYS + 1))
       .flatMap(date => Object.values(days[date] ?? {}))
       .filter(mark => mark.status === 'taken'),
   );
-  const outlook = { today, days: taken, horizon: LOW_STOCK_DAYS };
+  // Once today's doses are taken, the three days begin tomorrow.
+  const outlook = medicine => {
+    const isDone = dosesOn(today, [medicine], taken[today] ?? {}).every(
+      dose => dose.status === 'taken',
+    );
+    return { today, days: taken, horizon: LOW_STOCK_DAYS + Number(isDone) };
+  };
   const isRenewed = ({ name, startDate }) =>
     runningNamed(medicines, name, today).some(one => one.startDate > startDate);
   return medicines
@@ -79,7 +85,7 @@ export const runningLow = (medicines, takenTotals, { today, days }) => {
       ({ medicine, stock }) =>
         stock &&
         // A long course is usually renewed, so look past its last day.
-        runOutDate({ ...medicine, endDate: null }, stock, outlook) &&
+        runOutDate({ ...medicine, endDate: null }, stock, outlook(medicine)) &&
         !isRenewed(medicine),
     );
 };

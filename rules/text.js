@@ -1,6 +1,8 @@
 export const characterCount = text => Array.from(text).length;
 
-export const withThousands = number => number.toLocaleString('en-US');
+// On a phone, each use of Intl is a slow call into the platform.
+export const withThousands = number =>
+  number < 1000 ? String(number) : number.toLocaleString('en-US');
 
 const KATAKANA_TO_HIRAGANA = 0x60;
 

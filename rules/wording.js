@@ -3,6 +3,7 @@ import { shortDate } from './dates.js';
 import { nearestDay } from './medicines.js';
 import { amountIn, versionOn } from './schedule.js';
 import { AS_NEEDED, isStandardSlot } from './slots.js';
+import { withThousands } from './text.js';
 import { formatAmount } from './units.js';
 
 export const NEEDS_CONFIRMING = 'Schedule needs confirming';
@@ -18,7 +19,7 @@ export const WEEKDAYS = [
 ];
 
 export const countOf = (count, noun) =>
-  `${count.toLocaleString('en-US')} ${noun}${count === 1 ? '' : 's'}`;
+  `${withThousands(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export const listOf = words =>
   words.length > 1

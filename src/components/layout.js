@@ -44,7 +44,7 @@ export const Fact = ({ label, children }) =>
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', alignContent: 'center' },
   spread: { justifyContent: 'space-between' },
   column: { maxWidth: '100%' },
   grow: { flex: 1 },

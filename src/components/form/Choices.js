@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { palette, radius } from '../../styles/theme';
+import { besideText, palette, radius } from '../../styles/theme';
 import { Icon } from '../Icon';
 import { Column, Row } from '../layout';
 import { Tappable } from '../Tappable';
@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: palette.paper,
   },
-  half: { minWidth: '47%' },
+  half: { minWidth: '47%', flexBasis: besideText(124) },
   chosen: { borderColor: palette.accent, backgroundColor: palette.tint },
   words: { flexShrink: 1 },
 });
