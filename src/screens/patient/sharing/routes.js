@@ -1,1 +1,3 @@
-export const sharingRoutes = {};
+import { ShareScreen } from './ShareScreen';
+
+export const sharingRoutes = { Share: ShareScreen };

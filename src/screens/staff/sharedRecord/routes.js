@@ -1,1 +1,3 @@
-export const sharedRecordRoutes = {};
+import { SharedRecordScreen } from './SharedRecordScreen';
+
+export const sharedRecordRoutes = { SharedRecord: SharedRecordScreen };
