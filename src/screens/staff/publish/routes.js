@@ -1,1 +1,7 @@
-export const publishRoutes = {};
+import { DispensingLineScreen } from './DispensingLineScreen';
+import { PublishDispensingScreen } from './PublishDispensingScreen';
+
+export const publishRoutes = {
+  PublishDispensing: PublishDispensingScreen,
+  DispensingLine: DispensingLineScreen,
+};
