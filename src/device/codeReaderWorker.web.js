@@ -1,8 +1,9 @@
 // Runs as a Web Worker, so that reading a frame never holds up typing.
 import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 import wasmUrl from 'zxing-wasm/reader/zxing_reader.wasm?url';
+import { trustedReadings } from '../../rules/readings';
 
-const TYPES = { QRCode: 'qr', EAN13: 'ean-13', UPCA: 'upc-a', EAN8: 'ean-8' };
+const BARCODE_TYPES = { EAN13: 'ean-13', UPCA: 'upc-a', EAN8: 'ean-8' };
 
 // Left to itself, the library fetches its WebAssembly from a hosted service.
 prepareZXingModule({
@@ -13,38 +14,54 @@ prepareZXingModule({
   () => self.postMessage({ loaded: false }),
 );
 
-const asCode = result => ({
-  type: TYPES[result.format] ?? TYPES[result.symbology],
-  value: result.text,
-  bytes: result.bytes,
+const asCode = reading => ({
+  type: BARCODE_TYPES[reading.format] ?? 'qr',
+  value: reading.text,
+  bytes: reading.bytes,
   sequence:
-    result.sequenceSize > 0
+    reading.sequenceSize > 0
       ? {
-          index: result.sequenceIndex,
-          total: result.sequenceSize,
-          parity: Number(result.sequenceId),
+          index: reading.sequenceIndex,
+          total: reading.sequenceSize,
+          parity: Number(reading.sequenceId),
         }
       : null,
 });
 
-const pixelsOf = frame => {
-  const { width, height } = frame;
+const pixelsOf = (frame, scale) => {
+  const width = Math.ceil(frame.width * scale);
+  const height = Math.ceil(frame.height * scale);
   const canvas = new OffscreenCanvas(width, height).getContext('2d', {
     willReadFrequently: true,
   });
-  canvas.drawImage(frame, 0, 0);
-  frame.close();
+  canvas.imageSmoothingQuality = 'high';
+  canvas.drawImage(frame, 0, 0, width, height);
   return canvas.getImageData(0, 0, width, height);
+};
+
+const codesIn = async frame => {
+  const pixels = pixelsOf(frame, 1);
+  const qrCodes = await readBarcodes(pixels, {
+    formats: ['QRCode'],
+    textMode: 'Plain',
+  });
+  const barcodes = await trustedReadings(scale =>
+    readBarcodes(scale === 1 ? pixels : pixelsOf(frame, scale), {
+      formats: Object.keys(BARCODE_TYPES),
+      returnErrors: true,
+      tryDownscale: false,
+      tryInvert: false,
+    }),
+  );
+  return [...qrCodes, ...barcodes].map(asCode);
 };
 
 self.onmessage = async ({ data: frame, ports: [reply] }) => {
   try {
-    const results = await readBarcodes(pixelsOf(frame), {
-      formats: Object.keys(TYPES),
-      textMode: 'Plain',
-    });
-    reply.postMessage({ codes: results.map(asCode) });
+    reply.postMessage({ codes: await codesIn(frame) });
   } catch (failure) {
     reply.postMessage({ failure: String(failure) });
+  } finally {
+    frame.close();
   }
 };

@@ -1,15 +1,17 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Vibration } from 'react-native';
 import { isProductBarcode } from '../../../rules/ean13';
 import { watchBarcodes, watchQrCodes } from '../../../rules/sightings';
 import { Column } from '../layout';
 import { Text } from '../Text';
 import { AimingFrame } from './AimingFrame';
+import { useInFront } from './useInFront';
 import { Viewfinder } from './Viewfinder';
 
 const BUZZ_MS = 60;
+const LINGER_MS = 1500;
 
-const CROWDED = 'Two barcodes are in view. Cover one, or move closer.';
+const CROWDED = 'Two barcodes are in view. Cover one.';
 
 const SHAPES = {
   barcode: {
@@ -24,6 +26,19 @@ const SHAPES = {
   },
 };
 
+/** A flag that drops by itself unless it is raised again. */
+const useLingeringFlag = () => {
+  const [isUp, setUp] = useState(false);
+  const timer = useRef();
+  useEffect(() => () => clearTimeout(timer.current), []);
+  const raise = () => {
+    setUp(true);
+    clearTimeout(timer.current);
+    timer.current = setTimeout(() => setUp(false), LINGER_MS);
+  };
+  return [isUp, raise];
+};
+
 /**
  * A camera that calls `onCode({ type, value, bytes, sequence })`; see
  * rules/sightings.js for when. A new `key` makes it forget what it has read.
@@ -33,20 +48,32 @@ export const Scanner = ({ shape, hint, otherwise, paused = false, onCode }) => {
   const { frame, startWatching, isSuccess } = SHAPES[shape];
   const [watch] = useState(startWatching);
   const [state, setState] = useState('starting');
-  const [isCrowded, setCrowded] = useState(false);
+  const [isCrowded, showCrowded] = useLingeringFlag();
+  const isReading = useInFront() && !paused;
+  const since = useRef();
+  useEffect(() => {
+    since.current = performance.now();
+  }, [isReading, state]);
 
   const onCodes = codes => {
-    if (paused) {
+    if (!isReading) {
       return;
     }
-    const { accepted, crowded } = watch(codes, Date.now());
-    setCrowded(crowded);
+    const { accepted, crowded } = watch(
+      codes,
+      performance.now(),
+      since.current,
+    );
+    if (crowded) {
+      showCrowded();
+    }
     if (accepted.some(isSuccess)) {
       Vibration.vibrate(BUZZ_MS);
     }
     accepted.forEach(code => onCode(code));
   };
 
+  const words = isCrowded ? CROWDED : hint;
   return (
     <Column>
       <Viewfinder
@@ -57,9 +84,9 @@ export const Scanner = ({ shape, hint, otherwise, paused = false, onCode }) => {
       >
         <AimingFrame {...frame} />
       </Viewfinder>
-      {['starting', 'ready'].includes(state) && (
+      {Boolean(words) && ['starting', 'ready'].includes(state) && (
         <Text center aria-live="polite" bold={isCrowded}>
-          {isCrowded ? CROWDED : hint}
+          {words}
         </Text>
       )}
     </Column>
