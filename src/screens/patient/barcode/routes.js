@@ -1,1 +1,7 @@
-export const barcodeRoutes = {};
+import { ProductScreen } from './ProductScreen';
+import { ScanBarcodeScreen } from './ScanBarcodeScreen';
+
+export const barcodeRoutes = {
+  ScanBarcode: ScanBarcodeScreen,
+  Product: ProductScreen,
+};
