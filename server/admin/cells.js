@@ -1,9 +1,9 @@
 // Readers that turn a cell's text into a value, or refuse with the cause.
-import moment from 'moment';
 import { parseAmount } from '../../rules/amounts.js';
 import { isEan13, withoutSeparators } from '../../rules/ean13.js';
 import { Refusal } from '../../rules/refusal.js';
 import { AS_NEEDED, slotsFrom } from '../../rules/slots.js';
+import { NOT_A_DATE, readTypedDate } from '../../rules/typedDate.js';
 import { listOf } from '../../rules/wording.js';
 import { foldWord } from './csv.js';
 
@@ -82,22 +82,10 @@ export const yesOrNo = text => {
   return isYes;
 };
 
-const NAMED_MONTHS = ['D MMM YYYY', 'D MMMM YYYY', 'MMM D YYYY', 'MMMM D YYYY'];
-
-/** Takes any spelling in which the day and the month cannot be confused. */
 export const calendarDate = text => {
-  const words = text
-    .normalize('NFKC')
-    .replace(/[T ]0?0:00(:00(\.0+)?)?Z?$/, '')
-    .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3')
-    .replace(/[-/.,年月日\s]+/g, ' ')
-    .replace(/\b0(?=\d\b)/g, '')
-    .trim();
-  const date = moment.utc(words, ['YYYY M D', ...NAMED_MONTHS], true);
-  if (!date.isValid()) {
-    throw new Refusal(
-      'Write a real date with its full year first, such as 1952-04-12.',
-    );
+  const date = readTypedDate(text);
+  if (!date) {
+    throw new Refusal(NOT_A_DATE);
   }
-  return date.format('YYYY-MM-DD');
+  return date;
 };
