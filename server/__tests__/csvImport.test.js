@@ -84,6 +84,19 @@ test('bad rows are named by line and cause, and nothing is changed', () => {
   assert.deepEqual(db.prepare('SELECT * FROM products').all(), []);
 });
 
+test('a failed formula or a word for "unknown" is not stored as a value', () => {
+  assert.throws(
+    () => productsAfter(`${HEADER}\n${PRODUCT.code},#N/A,,`),
+    /Line 2: name "#N\/A": .*formula failed/,
+  );
+  for (const word of ['N/A', '－', '不明']) {
+    assert.throws(
+      () => productsAfter(`${HEADER},ingredients\n${ROW},${word}`),
+      /Name an ingredient, or leave the cell empty/,
+    );
+  }
+});
+
 test('a dry run counts as the import does, and saves nothing', () => {
   const db = openDatabase(':memory:');
   const load = (text, options) =>

@@ -3,6 +3,7 @@ import { parseAmount } from '../../rules/amounts.js';
 import { isEan13, withoutSeparators } from '../../rules/ean13.js';
 import { Refusal } from '../../rules/refusal.js';
 import { AS_NEEDED, slotsFrom } from '../../rules/slots.js';
+import { foldName } from '../../rules/text.js';
 import { NOT_A_DATE, readTypedDate } from '../../rules/typedDate.js';
 import { listOf } from '../../rules/wording.js';
 import { foldWord } from './csv.js';
@@ -43,11 +44,17 @@ export const barcode = text => {
 };
 
 // A comma between digits is part of a name, as in 1,3-butanediol.
-export const list = text =>
+const list = text =>
   text
     .split(/[;；|、，\n]|,(?!\d)|(?<!\d),/)
     .map(item => item.trim())
     .filter(Boolean);
+
+// Taken for an ingredient, such a word would make an unknown list look checked.
+const NO_INGREDIENT = /^(n\/?a|none|null|unknown|なし|不明|[-‐–—ー?]+)$/;
+
+export const ingredientList = text =>
+  list(text).filter(item => !NO_INGREDIENT.test(foldName(item)));
 
 const SLOTS = [...slotsFrom().map(slot => slot.id), AS_NEEDED];
 const SLOT_BY_WORD = new Map(SLOTS.map(slot => [foldWord(slot), slot]));

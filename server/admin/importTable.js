@@ -4,6 +4,8 @@ import { readRows } from './csv.js';
 
 const FAULTS_SHOWN = 50;
 
+const FORMULA_ERROR = /^#(N\/A|(REF|VALUE|NUM|NULL|DIV\/0)!|NAME\?)$/;
+
 const quoted = text =>
   JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
@@ -13,6 +15,11 @@ const rowReader = ({ required, optional, check }) => {
     const row = {};
     for (const [column, read] of readers) {
       try {
+        if (FORMULA_ERROR.test(values[column])) {
+          throw new Refusal(
+            'A spreadsheet formula failed here. Enter the value.',
+          );
+        }
         if (values[column] || column in required) {
           row[column] = read(values[column]);
         }

@@ -40,7 +40,7 @@ export const TABLES = {
           1,
           'Name an ingredient, or leave the cell empty.',
         ),
-        read.list,
+        read.ingredientList,
       ),
       packQuantity: cell(field.quantity, read.packSize),
       dose: cell(field.dose, parseAmount),
