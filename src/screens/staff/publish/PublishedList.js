@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { formatDate } from '../../../../rules/dates';
 import { listOf } from '../../../../rules/wording';
@@ -10,6 +11,7 @@ import { Text } from '../../../components/Text';
 import { toast } from '../../../components/toast';
 import { useTask } from '../../../hooks/useTask';
 import { withdrawDispensing } from '../../../redux/thunks/publishing';
+import { palette } from '../../../styles/theme';
 import { Line } from './Line';
 
 const PublishedCard = ({ dispensing, onChange }) => {
@@ -36,9 +38,9 @@ const PublishedCard = ({ dispensing, onChange }) => {
 
   return (
     <Card>
-      <Row spread>
+      <Row spread style={styles.head}>
         <Column gap={0}>
-          <Text bold>{patientName}</Text>
+          <Text kind="heading">{patientName}</Text>
           <Text kind="detail" tone="muted">
             Member {memberNo}, dispensed {formatDate(dispensedOn)}
           </Text>
@@ -69,3 +71,11 @@ export const PublishedList = ({ dispensings, onChange }) =>
   dispensings.map(dispensing => (
     <PublishedCard key={dispensing.id} {...{ dispensing, onChange }} />
   ));
+
+const styles = StyleSheet.create({
+  head: {
+    paddingBottom: 12,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+});

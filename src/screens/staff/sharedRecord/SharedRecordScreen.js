@@ -1,4 +1,5 @@
 import { memo, useCallback } from 'react';
+import { StyleSheet } from 'react-native';
 import { SHARED_DAYS } from '../../../../rules/sharedRecord';
 import { EmptyState } from '../../../components/EmptyState';
 import { Card } from '../../../components/layout';
@@ -58,7 +59,13 @@ export const SharedRecordScreen = ({ navigation, route: { params } }) => {
       title="Shared record"
       actions={
         isOpen && (
-          <Text role="timer" kind="detail" tone="muted" bold>
+          <Text
+            role="timer"
+            kind="detail"
+            tone="muted"
+            bold
+            style={styles.timer}
+          >
             Closes in {left}
           </Text>
         )
@@ -84,3 +91,5 @@ export const SharedRecordScreen = ({ navigation, route: { params } }) => {
     </Screen>
   );
 };
+
+const styles = StyleSheet.create({ timer: { marginLeft: 12, marginRight: 4 } });
