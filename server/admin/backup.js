@@ -52,7 +52,7 @@ const deletionsIn = db =>
 const isWhole = db =>
   db.pragma('integrity_check', { simple: true }) === 'ok' && deletionsIn(db);
 
-// A backup would bring back deleted accounts and ended sessions.
+// A backup would bring back deleted accounts, ended sessions and stopped sharing.
 const repeatEndings = (file, deletions) => {
   const db = openDatabase(file);
   const insert = db.prepare(
@@ -62,7 +62,8 @@ const repeatEndings = (file, deletions) => {
   db.transaction(() => {
     deletions.forEach(digest => insert.run(digest));
     db.exec(`DELETE FROM users WHERE digest_of(id) IN deleted_accounts;
-             DELETE FROM sessions`);
+             DELETE FROM sessions;
+             DELETE FROM shares`);
   })();
   db.close();
 };
