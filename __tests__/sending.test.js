@@ -222,6 +222,19 @@ test('ready and rejected each notify once, also behind other apps and after bein
   );
 });
 
+test('behind other apps, ready notifies even if the list learns of it first', async () => {
+  const id = await send(patient);
+  await move(staff, id, 'received');
+  await listShows('received');
+  onTheWire(({ params }, carry) =>
+    params?.wait ? new Promise(() => {}) : carry(),
+  );
+  store.dispatch(appBackgrounded());
+  await move(staff, id, 'ready');
+  await store.dispatch(bringInStep());
+  await eventually(() => expect(notificationsRung()).toEqual([READY]));
+});
+
 test('with the app closed, background fetch notifies once and sends what is queued', async () => {
   setConnected(false);
   await queueOne();

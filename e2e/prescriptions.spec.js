@@ -1,4 +1,3 @@
-import sharp from 'sharp';
 import {
   makePatient,
   makeStaff,
@@ -8,11 +7,10 @@ import {
   move,
   queueOf,
   rowCounts,
-  send,
   stopAccepting,
 } from '../server/__tests__/support/prescriptions.js';
 import { signIn } from './support/account.js';
-import { expect, test as base } from './support/camera.js';
+import { expect } from './support/fixtures.js';
 import { look } from './support/look.js';
 import {
   answer,
@@ -24,84 +22,20 @@ import {
   shown,
   textbox,
 } from './support/patient.js';
+import {
+  card,
+  CENTRAL,
+  chooseFromLibrary,
+  choosePharmacy,
+  openPrescriptions,
+  paper,
+  sendOnePhoto,
+  sendPaper,
+  storedBy,
+  test,
+} from './support/prescriptions.js';
 
-const CENTRAL = 'Sample Pharmacy Central';
 const LONG_NAME = '見本調剤薬局 大阪リバーサイド総合医療センター前店';
-
-const test = base.extend({
-  patient: async ({ standIn }, provide) =>
-    provide(await makePatient(standIn, { memberLinked: true })),
-  staff: async ({ standIn }, provide) => provide(await makeStaff(standIn)),
-
-  /** The queue of the patient's store, in a browser of its own. */
-  counter: async ({ anotherPage, staff }, provide) => {
-    const counter = await anotherPage();
-    await signIn(counter, staff);
-    await provide(counter);
-  },
-});
-
-const LINES = [
-  'Sample Clinic',
-  'Sample Patient',
-  'Aspirin 100 mg, 28 days',
-  '1 tablet after breakfast',
-];
-
-const paper = width =>
-  sharp(
-    Buffer.from(
-      `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${(width * 4) / 3}" viewBox="0 0 600 800">
-        <rect width="600" height="800" fill="ivory"/>
-        <text x="50" y="90" font-size="36">Prescription</text>
-        ${LINES.map((line, n) => `<text x="50" y="${150 + 30 * n}" font-size="11">${line}</text>`).join('')}
-      </svg>`,
-    ),
-  );
-
-const sendPaper = async (patient, fields) =>
-  send(patient, { images: [await paper(1500).jpeg().toBuffer()], ...fields });
-
-const card = (page, title, status) =>
-  button(page, new RegExp(`^${title}, ${status}\\.`));
-
-const openPrescriptions = async (page, patient) => {
-  const pharmacies = page.waitForResponse('**/api/pharmacies');
-  await signIn(page, patient);
-  await (await pharmacies).finished();
-  await openTab(page, 'Prescriptions');
-};
-
-const chooseFromLibrary = async (page, ...buffers) => {
-  const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Choose from library').click();
-  await (
-    await chooser
-  ).setFiles(
-    buffers.map((buffer, n) => ({
-      name: `${n}.png`,
-      mimeType: 'image/png',
-      buffer,
-    })),
-  );
-};
-
-const choosePharmacy = async (page, name) => {
-  await button(page, /^(Choose a|Change) pharmacy$/).click();
-  await button(page, new RegExp(`^${name}\\. `)).click();
-};
-
-const sendOnePhoto = async page => {
-  await button(page, 'New').click();
-  await chooseFromLibrary(page, await paper(600).png().toBuffer());
-  await choosePharmacy(page, CENTRAL);
-  await textbox(page, 'Note').fill('Generics are fine');
-  await button(page, 'Send').click();
-};
-
-/** Everything that the page has stored, as text. */
-const storedBy = async page =>
-  JSON.stringify(await page.context().storageState({ indexedDB: true }));
 
 test('Acceptance check 7: Offline send', async ({
   page,

@@ -1,5 +1,6 @@
 // News of a patient's prescriptions, from our own server and with no push
 // vendor. The cursor is kept with the notebook, so missed news is caught up on.
+import { Mutex } from 'async-mutex';
 import { getEvents } from '../api/prescriptions';
 import { openNotebook } from '../storage/notebook';
 
@@ -10,19 +11,25 @@ const LONGEST_RETRY = 30000;
 
 const handlers = new Set();
 
+// A new call waits for news that is being delivered, so as not to ask for it again.
+const delivering = new Mutex();
+
 const receive = async (owner, { wait, signal }) => {
   const { local } = openNotebook(owner);
   const { events, cursor } = await getEvents(owner, {
-    cursor: await local.read(CURSOR),
+    cursor: await delivering.runExclusive(() => local.read(CURSOR)),
     wait,
     signal,
   });
-  for (const event of events) {
-    await Promise.all([...handlers].map(handle => handle(event)));
+  if (events.length === 0 || signal?.aborted) {
+    return;
   }
-  if (events.length > 0) {
+  await delivering.runExclusive(async () => {
+    for (const event of events) {
+      await Promise.all([...handlers].map(handle => handle(event)));
+    }
     await local.update(CURSOR, stored => Math.max(stored, cursor));
-  }
+  });
 };
 
 export const PushChannel = {

@@ -18,7 +18,7 @@ export const choosePhotos = async most => {
 
 /** Redraws a picture at the size to send, which drops its metadata. Gives { uri, bytes }. */
 export const toJpeg = async (source, quality) => {
-  // A photo takes some 50 MB of native memory, which the collector cannot see.
+  // A photo takes some 50 MB of native memory: too much to leave for the collector.
   const held = [];
   const hold = native => {
     held.push(native);

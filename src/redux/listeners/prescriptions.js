@@ -38,6 +38,10 @@ const startPushListeners = (listen, { dispatch, getState, subscribe }) => {
     const patient = isWanted ? patientOf(state) : null;
     if (patient !== listeningFor) {
       unregister?.();
+      if (listeningFor && listeningFor === patientOf(state)) {
+        // The list can learn "ready" a moment before the channel does.
+        PushChannel.catchUp(listeningFor).catch(() => {});
+      }
       unregister = patient && PushChannel.register(patient);
       listeningFor = patient;
     }
