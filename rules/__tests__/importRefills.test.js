@@ -73,6 +73,20 @@ test('a refill is known by another maker, form or spelling, and after a rename',
   expect(notebook.amounts(25, 30)).toBe('111111');
 });
 
+test.each([
+  ['見本配合錠LD', '見本配合錠HD', 'change'],
+  ['見本錠50', '見本錠100', 'change'],
+  ['Vitamin B6 5 mg', 'Vitamin B12 5 mg', 'new'],
+  ['見本錠60mg', '見本テープ60mg', 'new'],
+])('while %s runs, %s is placed as %s', (running, name, kind) => {
+  const notebook = taking([{ name: running, strength: '' }]);
+  const { previews } = notebook.plan(
+    25,
+    dispensed('second', 25, [{ name, strength: '' }]),
+  );
+  expect(previews[0].placements).toMatchObject([{ kind }]);
+});
+
 test('a refill of an alternate-day course keeps its rhythm and its number of doses', () => {
   const everyOther = n => [
     {

@@ -5,26 +5,27 @@ import { nearestDay } from '../medicines.js';
 import { versionOn } from '../schedule.js';
 import { foldName } from '../text.js';
 
-// These meet folded names, in which katakana has become hiragana.
-const STRENGTH = /\d[\d.,]*(?:mg|mcg|μg|g|ml|%|iu|単位)/g;
+// After the form, a strength may be a bare number or a grade: 錠100, 配合錠LD, 配合錠2番.
+const STRENGTH =
+  /\d[\d.,]* ?(?:mg|mcg|μg|g|ml|%|iu|単位)(?![a-z])|(?<=(?:錠|カプセル) ?)(?:[lmh]d|[ab]p|ex|\d[\d.]*番?)/g;
 const MAKER = /「.*?」|\(局\)/g;
 const FORM_BY_MOUTH =
-  /(?:od|口腔内崩壊)?錠|かぷせる|[細顆]粒|tablets?|capsules?|[()]/g;
+  /(?:od|口腔内崩壊)?錠|カプセル|[細顆]粒|tablets?|capsules?|[()]/g;
 
 /** A line's or medicine's name and strength as it was dispensed, whatever it was renamed to. */
 export const labelOf = ({ dispensedAs, name, strength }) =>
   dispensedAs || `${name} ${strength}`.trim();
 
 const readDrug = item => {
-  const label = foldName(labelOf(item));
+  const label = labelOf(item).normalize('NFKC').toLowerCase();
   const name = [MAKER, STRENGTH, FORM_BY_MOUTH].reduce(
     (rest, part) => rest.replace(part, ''),
     label,
   );
   return {
-    name: name || label,
+    name: foldName(name) || label,
     shownName: foldName(item.name),
-    strength: [...new Set(label.match(STRENGTH))].join(),
+    strength: [...new Set(label.match(STRENGTH)?.map(foldName))].join(),
   };
 };
 

@@ -40,6 +40,10 @@ const replaced = (line, medicine, others, view) => {
   };
 };
 
+// Needles of two sizes are two things, where tablets of two strengths are a change of dose.
+const belongs = (line, other) =>
+  isSameDrug(line, other) && (!line.isSupply || isSameStrength(line, other));
+
 const byDrug = lines => {
   const regimens = [];
   for (const line of lines) {
@@ -52,10 +56,6 @@ const byDrug = lines => {
   }
   return regimens;
 };
-
-// Needles of two sizes are two things, where tablets of two strengths are a change of dose.
-const belongs = (line, other) =>
-  isSameDrug(line, other) && (!line.isSupply || isSameStrength(line, other));
 
 /**
  * A placement for each line, in order, each with its `line` and any `copy`.

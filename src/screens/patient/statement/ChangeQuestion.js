@@ -14,7 +14,7 @@ import { selectSlots } from '../../../redux/slices/notebookSlice';
 const ANOTHER_DATE = 'anotherDate';
 
 /** Asks from when a line takes the place of a running course. Nothing is chosen at first. */
-export const ChangeQuestion = ({ question, answer, onAnswer }) => {
+export const ChangeQuestion = ({ question, answer, insists, onAnswer }) => {
   const today = useSelector(selectToday);
   const slots = useSelector(selectSlots);
   const [isPicking, setPicking] = useState(false);
@@ -48,6 +48,7 @@ export const ChangeQuestion = ({ question, answer, onAnswer }) => {
         required
         label="From when do you take it?"
         options={options}
+        error={insists && answer === undefined ? 'Choose one.' : undefined}
         value={isPicking ? ANOTHER_DATE : answer}
         onChange={value => {
           setPicking(value === ANOTHER_DATE);
@@ -61,7 +62,7 @@ export const ChangeQuestion = ({ question, answer, onAnswer }) => {
           error={
             isAnswered
               ? undefined
-              : `Choose a date within a year from ${shortDate(earliest, today)}.`
+              : `Choose ${shortDate(earliest, today)} or later, and at most a year ahead.`
           }
           onChange={onAnswer}
         />

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, useCallback, useMemo, useState } from 'react';
 import { formatDate } from '../../../../rules/dates';
 import { planImport } from '../../../../rules/dispensing/importing';
-import { Refusal } from '../../../../rules/refusal';
 import { listOf } from '../../../../rules/wording';
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/form/FieldFrame';
@@ -15,6 +14,8 @@ import { useServerData } from '../../../hooks/useServerData';
 import { useTask } from '../../../hooks/useTask';
 import { readImportView } from '../../../redux/thunks/importing';
 import { LineCard } from './LineCard';
+
+const questionsFirst = (a, b) => !a.question - !b.question;
 
 const askToReplace = duplicates =>
   ask({
@@ -39,6 +40,7 @@ export const ImportPreview = ({
 }) => {
   const navigation = useNavigation();
   const [from, setFrom] = useState({});
+  const [pressedEarly, setPressedEarly] = useState(false);
   const { data: view, ...loading } = useServerData(
     useCallback(() => readImportView(dispensings), [dispensings]),
   );
@@ -51,7 +53,8 @@ export const ImportPreview = ({
     async () => {
       const { duplicates, unanswered } = plan;
       if (unanswered.length > 0) {
-        throw new Refusal(`Choose when to start ${unanswered[0].line.name}.`);
+        setPressedEarly(true);
+        return;
       }
       const replace =
         duplicates.length > 0 ? await askToReplace(duplicates) : undefined;
@@ -73,7 +76,11 @@ export const ImportPreview = ({
 
   const footer = question || (
     <>
-      <FieldError>{save.error}</FieldError>
+      <FieldError>
+        {pressedEarly && plan.unanswered.length > 0
+          ? 'Answer the question above first.'
+          : save.error}
+      </FieldError>
       <Button title="Save" busy={save.busy} onPress={save.run} />
     </>
   );
@@ -84,17 +91,19 @@ export const ImportPreview = ({
       {!plan && <Loading {...loading} />}
       {plan?.previews.map(({ dispensing, placements }) => (
         <Fragment key={dispensing.id}>
-          <Card>
+          {/* Something here has to take focus, for a keyboard to scroll the lines. */}
+          <Card tabIndex={0}>
             <Fact label="Patient">{patientName}</Fact>
             <Fact label="Pharmacy">{dispensing.pharmacyName}</Fact>
             <Fact label="Dispensed on">
               {formatDate(dispensing.dispensedOn)}
             </Fact>
           </Card>
-          {placements.map(placement => (
+          {[...placements].sort(questionsFirst).map(placement => (
             <LineCard
               key={placement.line.id}
               placement={placement}
+              insists={pressedEarly}
               answer={from[placement.question?.key]}
               onAnswer={date =>
                 setFrom({ ...from, [placement.question.key]: date })

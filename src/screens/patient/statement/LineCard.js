@@ -20,7 +20,7 @@ const BADGES = {
   replace: { icon: 'content-duplicate', text: 'Already in your record' },
 };
 
-export const LineCard = ({ placement, answer, onAnswer }) => {
+export const LineCard = ({ placement, answer, insists, onAnswer }) => {
   const today = useSelector(selectToday);
   const slots = useSelector(selectSlots);
   const { kind, line, course, medicine, question } = placement;
@@ -57,7 +57,9 @@ export const LineCard = ({ placement, answer, onAnswer }) => {
           <Badge {...BADGES[kind]} />
         </Row>
       )}
-      {question && <ChangeQuestion {...{ question, answer, onAnswer }} />}
+      {question && (
+        <ChangeQuestion {...{ question, answer, insists, onAnswer }} />
+      )}
     </Card>
   );
 };
