@@ -1,47 +1,53 @@
 // Which of the browser decoder's readings of a barcode to believe. A box that is
 // held still is misread alike in every frame, so agreeing frames prove too little.
 
-// Misreadings of a photograph that have a valid check digit rest on very few scan lines.
+// Misreadings whose check digit is valid rest on very few scan lines.
 const FIRM_LINES = 10;
 
-// Enlarging moves every bar's edges within the pixels, so a second look errs differently.
-const SECOND_LOOK = 1.5;
+// Beside a reading with this many times its lines, a reading is noise.
+const OUTWEIGHED = 5;
 
-// Shrinking sharpens a blurred barcode, but can also turn a misprinted digit
-// into a valid one, so it comes last.
-const SCALES = [1, 1 / 3];
+// Enlarging moves every bar's edges within the pixels, so each look errs differently.
+const ENLARGEMENTS = [1.5, 2];
 
 const isValid = reading => reading.isValid;
 const isFirm = reading => reading.lineCount >= FIRM_LINES;
-const isIn = readings => one => readings.some(({ text }) => text === one.text);
 
-const trustedAt = async (scale, read) => {
-  const first = await read(scale);
-  const valid = first.filter(isValid);
-  if (first.length === 0 || (valid.length > 0 && valid.every(isFirm))) {
-    return valid;
-  }
-
-  const second = await read(scale * SECOND_LOOK);
-  const firm = [...valid, ...second.filter(isValid)].filter(isFirm);
-  if (firm.length > 0) {
-    // A faint reading that both looks share may be a second box.
-    return [...firm, ...valid.filter(isIn(second))];
-  }
-  if (valid.length > 0 || second.some(isValid)) {
-    return valid;
-  }
-  // The same wrong check digit, firmly and twice, is what is printed there.
-  return first.filter(isFirm).filter(isIn(second.filter(isFirm)));
+/** One reading for each number, with all of its lines and how many looks saw it. */
+const pooled = looks => {
+  const all = looks.flat();
+  return [...new Map(all.map(one => [one.text, one])).values()].map(reading => {
+    const isSame = ({ text }) => text === reading.text;
+    return {
+      ...reading,
+      lineCount: all
+        .filter(isSame)
+        .reduce((sum, one) => sum + one.lineCount, 0),
+      looks: looks.filter(look => look.some(isSame)).length,
+    };
+  });
 };
 
 /** `read(scale)` gives zxing's readings of one frame, those with a wrong check digit included. */
 export const trustedReadings = async read => {
-  for (const scale of SCALES) {
-    const readings = await trustedAt(scale, read);
-    if (readings.length > 0) {
-      return [...new Map(readings.map(one => [one.text, one])).values()];
-    }
+  const looks = [await read(1)];
+  const atFirstSight = pooled(looks).filter(isValid);
+  if (atFirstSight.length > 0 && atFirstSight.every(isFirm)) {
+    return atFirstSight;
   }
-  return [];
+
+  for (const scale of ENLARGEMENTS) {
+    looks.push(await read(scale));
+  }
+  const valid = pooled(looks).filter(isValid);
+  if (valid.length === 0) {
+    // A wrong check digit that is firm in every look is what is printed there.
+    return pooled(looks.map(look => look.filter(isFirm))).filter(
+      reading => reading.looks === looks.length,
+    );
+  }
+  const mostLines = Math.max(...valid.map(reading => reading.lineCount));
+  return valid.filter(
+    reading => reading.looks > 1 && reading.lineCount * OUTWEIGHED >= mostLines,
+  );
 };

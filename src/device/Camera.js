@@ -44,13 +44,13 @@ const usePermissionProblem = () => {
  * `onStatus` gets `{ state, hasTorch }`, where `state` is 'starting', 'ready',
  * 'denied', 'missing' or 'failed'.
  */
-export const Camera = ({ ref, active, torch, onCodes, onStatus }) => {
+export const Camera = ({ ref, active, torch, qrOnly, onCodes, onStatus }) => {
   const camera = useRef(null);
   const device = useCameraDevice('back');
   const problem = usePermissionProblem() ?? (device ? null : 'missing');
   const [session, setSession] = useState('starting');
   const codeScanner = useCodeScanner({
-    codeTypes: CODE_TYPES,
+    codeTypes: qrOnly ? ['qr'] : CODE_TYPES,
     onCodeScanned: codes => onCodes(codes.map(asCode)),
   });
 

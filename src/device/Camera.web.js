@@ -14,7 +14,7 @@ export const openCameraSettings = null;
 const stop = stream => stream?.getTracks().forEach(track => track.stop());
 
 /** The same as on the phone; see Camera.js. */
-export const Camera = ({ ref, active, torch, onCodes, onStatus }) => {
+export const Camera = ({ ref, active, torch, qrOnly, onCodes, onStatus }) => {
   const videoRef = useRef(null);
   const report = useRef();
   report.current = onCodes;
@@ -49,7 +49,7 @@ export const Camera = ({ ref, active, torch, onCodes, onStatus }) => {
       onStatus({ state: 'ready', hasTorch });
 
       while (wanted && report.current) {
-        const codes = await readCodes(video);
+        const codes = await readCodes(video, qrOnly);
         if (wanted) {
           report.current(codes);
         }
@@ -69,7 +69,7 @@ export const Camera = ({ ref, active, torch, onCodes, onStatus }) => {
 
     run().catch(fail);
     return end;
-  }, [active, onStatus]);
+  }, [active, qrOnly, onStatus]);
 
   useEffect(() => {
     // Refused once the track has ended, and then the torch is out anyway.

@@ -24,11 +24,11 @@ const loadedWorker = async () => {
 };
 
 /** The codes in the frame that a <video> is showing. */
-export const readCodes = async video => {
+export const readCodes = async (video, qrOnly) => {
   const worker = await loadedWorker();
   const frame = await createImageBitmap(video);
   const { port1, port2 } = new MessageChannel();
-  worker.postMessage(frame, [frame, port2]);
+  worker.postMessage({ frame, qrOnly }, [frame, port2]);
   const { data } = await new Promise(resolve => (port1.onmessage = resolve));
   port1.close();
   if (data.failure) {

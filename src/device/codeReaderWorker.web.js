@@ -5,6 +5,9 @@ import { trustedReadings } from '../../rules/readings';
 
 const BARCODE_TYPES = { EAN13: 'ean-13', UPCA: 'upc-a', EAN8: 'ean-8' };
 
+// Keeps the cost of enlarging a frame the same for any camera.
+const WORKING_SIZE = 960;
+
 // Left to itself, the library fetches its WebAssembly from a hosted service.
 prepareZXingModule({
   overrides: { locateFile: () => wasmUrl },
@@ -28,37 +31,60 @@ const asCode = reading => ({
       : null,
 });
 
-const pixelsOf = (frame, scale) => {
-  const width = Math.ceil(frame.width * scale);
-  const height = Math.ceil(frame.height * scale);
-  const canvas = new OffscreenCanvas(width, height).getContext('2d', {
+const drawn = (picture, scale) => {
+  const width = Math.ceil(picture.width * scale);
+  const height = Math.ceil(picture.height * scale);
+  const context = new OffscreenCanvas(width, height).getContext('2d', {
     willReadFrequently: true,
   });
-  canvas.imageSmoothingQuality = 'high';
-  canvas.drawImage(frame, 0, 0, width, height);
-  return canvas.getImageData(0, 0, width, height);
+  context.imageSmoothingQuality = 'high';
+  context.drawImage(picture, 0, 0, width, height);
+  return { context, pixels: context.getImageData(0, 0, width, height) };
 };
 
-const codesIn = async frame => {
-  const pixels = pixelsOf(frame, 1);
-  const qrCodes = await readBarcodes(pixels, {
-    formats: ['QRCode'],
-    textMode: 'Plain',
-  });
-  const barcodes = await trustedReadings(scale =>
-    readBarcodes(scale === 1 ? pixels : pixelsOf(frame, scale), {
+// Webcams have a fixed focus, so a box that is held close is blurred.
+const sharpened = frame => {
+  const longSide = Math.max(frame.width, frame.height);
+  const { context, pixels } = drawn(
+    frame,
+    Math.min(1, WORKING_SIZE / longSide),
+  );
+  const soft = pixels.data.slice();
+  const row = pixels.width * 4;
+  for (let at = row; at < soft.length - row; at++) {
+    const around =
+      soft[at - 4] + soft[at + 4] + soft[at - row] + soft[at + row];
+    pixels.data[at] = 3 * soft[at] - around / 2;
+  }
+  context.putImageData(pixels, 0, 0);
+  return context.canvas;
+};
+
+const barcodesIn = (frame, pixels) => {
+  let sharp;
+  const enlarged = scale => drawn((sharp ??= sharpened(frame)), scale).pixels;
+  return trustedReadings(scale =>
+    readBarcodes(scale === 1 ? pixels : enlarged(scale), {
       formats: Object.keys(BARCODE_TYPES),
       returnErrors: true,
+      // Its shrinking can turn a misprinted check digit into the valid one.
       tryDownscale: false,
       tryInvert: false,
     }),
   );
-  return [...qrCodes, ...barcodes].map(asCode);
 };
 
-self.onmessage = async ({ data: frame, ports: [reply] }) => {
+self.onmessage = async ({ data: { frame, qrOnly }, ports: [reply] }) => {
   try {
-    reply.postMessage({ codes: await codesIn(frame) });
+    const { pixels } = drawn(frame, 1);
+    const readings = [
+      ...(await readBarcodes(pixels, {
+        formats: ['QRCode'],
+        textMode: 'Plain',
+      })),
+      ...(qrOnly ? [] : await barcodesIn(frame, pixels)),
+    ];
+    reply.postMessage({ codes: readings.map(asCode) });
   } catch (failure) {
     reply.postMessage({ failure: String(failure) });
   } finally {

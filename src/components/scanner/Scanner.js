@@ -79,6 +79,7 @@ export const Scanner = ({ shape, hint, otherwise, paused = false, onCode }) => {
       <Viewfinder
         aspectRatio={frame.aspectRatio}
         otherwise={otherwise}
+        qrOnly={shape === 'square'}
         onCodes={onCodes}
         onState={setState}
       >

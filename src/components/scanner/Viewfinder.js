@@ -12,16 +12,15 @@ const STARTING = { state: 'starting' };
 /**
  * The camera's picture with a torch, running only while its screen is in front;
  * or in its place why there is none, ending with the sentence `otherwise`.
- * Children lie over the picture. `ref` and `onCodes` are the device Camera's,
- * and `onState` hears each of its states.
+ * Children lie over the picture. Other props, `ref` among them, go to the
+ * device Camera, and `onState` hears each of its states.
  */
 export const Viewfinder = ({
-  ref,
   aspectRatio = 1,
   otherwise,
-  onCodes,
   onState,
   children,
+  ...cameraProps
 }) => {
   const inFront = useInFront();
   const [{ state, hasTorch }, setStatus] = useState(STARTING);
@@ -51,10 +50,9 @@ export const Viewfinder = ({
       >
         <Camera
           key={attempt}
-          ref={ref}
+          {...cameraProps}
           active={inFront}
           torch={torch}
-          onCodes={onCodes}
           onStatus={setStatus}
         />
         {state === 'starting' && (
