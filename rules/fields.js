@@ -73,9 +73,10 @@ const repeat = z.discriminatedUnion('kind', [
 export const plan = z.object({
   slots,
   dose,
+  // Counted first, as checking a huge object key by key would hold up the server.
   slotDoses: z
-    .record(id, dose)
-    .refine(doses => Object.keys(doses).length <= LIMITS.timesADay + 1),
+    .custom(doses => Object.keys(doses ?? {}).length <= LIMITS.timesADay + 1)
+    .pipe(z.record(id, dose)),
   unit,
   repeat,
 });

@@ -26,7 +26,8 @@ const UNIT_BY_SPELLING = new Map(
 
 /** One spelling for each unit, so that stock and doses can be compared. */
 export const standardUnit = typed =>
-  UNIT_BY_SPELLING.get(foldName(typed)) ?? typed.normalize('NFKC').trim();
+  UNIT_BY_SPELLING.get(foldName(typed).replace(/\.$/, '')) ??
+  typed.normalize('NFKC').trim();
 
 export const formatAmount = (amount, unit) => {
   const isPlural =

@@ -81,7 +81,7 @@ test('a name holds 200 characters, counted as code points', () => {
   expect(read({ name: '𠮷'.repeat(201) }).errors.name).toMatch(/limit is 200/);
 });
 
-test.each(['Tablets', 'TAB', '錠', ' ｔａｂｌｅｔ'])(
+test.each(['Tablets', 'TAB.', '錠', ' ｔａｂｌｅｔ'])(
   'the unit "%s" counts as tablet',
   unit => {
     expect(read({ unit }).entry.plan.unit).toBe('tablet');
