@@ -19,13 +19,13 @@ const FORM = new RegExp(
   'g',
 );
 
+const foldWords = text => text.split(/\s+/).map(foldName).join(' ').trim();
+
 const SYNONYMS = [
   ['acetaminophen', 'paracetamol', 'アセトアミノフェン'],
   ['aspirin', 'acetylsalicylic acid', 'アスピリン', 'アセチルサリチル酸'],
   ['chlorpheniramine', 'chlorphenamine', 'クロルフェニラミン'],
-];
-
-const foldWords = text => text.split(/\s+/).map(foldName).join(' ').trim();
+].map(names => names.map(foldWords));
 
 const drugIn = ingredient => {
   const name = foldWords(foldWords(ingredient).replace(AMOUNT, ''));
@@ -33,26 +33,22 @@ const drugIn = ingredient => {
 };
 
 const spellingsOf = drug =>
-  SYNONYMS.map(names => names.map(foldWords)).find(names =>
-    names.includes(drug),
-  ) ?? [drug];
+  SYNONYMS.find(names => names.includes(drug)) ?? [drug].filter(Boolean);
 
 // Whole words only: there is no iron in spironolactone. Japanese has no spaces to go by.
 const asWords = text =>
   ` ${text.replace(/[a-z]{2,}|[a-z]\d*/g, ' $& ')} `.replace(/ +/g, ' ');
 
-const isNamedAfter = (name, drug) =>
-  asWords(foldWords(name)).includes(/[a-z]/.test(drug) ? asWords(drug) : drug);
-
-// A pharmacy's lines have no list of ingredients, but generics are named after theirs.
-const contains = ({ name, ingredients }, ingredient) =>
-  spellingsOf(drugIn(ingredient))
-    .filter(Boolean)
-    .some(drug =>
-      ingredients?.length
-        ? ingredients.some(listed => drugIn(listed) === drug)
-        : isNamedAfter(name, drug),
-    );
+/** A test of whether the medicine has a drug in it. */
+const drugFinder = ({ name, ingredients }) => {
+  if (ingredients?.length) {
+    const drugs = ingredients.map(drugIn);
+    return drug => drugs.includes(drug);
+  }
+  // A pharmacy's lines have no list of ingredients, but generics are named after theirs.
+  const words = asWords(foldWords(name));
+  return drug => words.includes(/[a-z]/.test(drug) ? asWords(drug) : drug);
+};
 
 /**
  * Holds ingredients against the running medicines. `shared` lists each
@@ -61,15 +57,18 @@ const contains = ({ name, ingredients }, ingredient) =>
  */
 export const checkIngredients = (ingredients, medicines, today) => {
   const check = { shared: [], compared: [], unchecked: [] };
+  const listed = ingredients ?? [];
+  const spellings = listed.map(drugIn).map(spellingsOf);
   for (const medicine of medicines) {
     if (!isRunning(medicine, today) || medicine.isSupply) {
       continue;
     }
     const { name } = medicine;
-    const inCommon = (ingredients ?? []).filter(one => contains(medicine, one));
+    const has = drugFinder(medicine);
+    const inCommon = listed.filter((_, place) => spellings[place].some(has));
     if (inCommon.length > 0) {
       check.shared.push({ name, ingredients: inCommon });
-    } else if (ingredients?.length && medicine.ingredients?.length) {
+    } else if (listed.length > 0 && medicine.ingredients?.length) {
       check.compared.push(name);
     } else {
       check.unchecked.push(name);
