@@ -15,7 +15,7 @@ export const newReferee = (reference, world, tally) => {
   const rung = new Map();
   let owed = [];
   let snoozes = [];
-  let promisedUntil;
+  let opened;
   let warnBy = Infinity;
   let warned = false;
   // Until the app next runs: Android's alarms keep an old zone's times, and no
@@ -38,6 +38,10 @@ export const newReferee = (reference, world, tally) => {
 
   const hasRung = slot => rung.has(keyOf({ ...slot, kind: 'alarm' }));
 
+  // After a flight the two counts differ, and the promise ends with the first.
+  const isPastDay14 = ({ at, wall }) =>
+    Math.max(at - opened.at, wall - opened.wall) > 14 * DAY;
+
   const settle = ring => {
     if (ring.kind === 'followUp' || ring.again) {
       return;
@@ -45,7 +49,7 @@ export const newReferee = (reference, world, tally) => {
     if (ring.excuse) {
       count(`not rung: ${ring.excuse}`);
     } else {
-      assert(ring.wall > promisedUntil, `Missed: ${keyOf(ring)}`);
+      assert(isPastDay14(ring), `Missed: ${keyOf(ring)}`);
       warnBy = Math.min(warnBy, ring.at + 2 * DAY);
       count('not rung: past the cover, with a notice');
     }
@@ -63,7 +67,7 @@ export const newReferee = (reference, world, tally) => {
 
     appOpened: () => {
       appRan();
-      promisedUntil = wallNow() + 14 * DAY;
+      opened = { at: Date.now(), wall: wallNow() };
       warnBy = Infinity;
       warned = false;
     },
@@ -133,7 +137,10 @@ export const newReferee = (reference, world, tally) => {
         }
         if (!ring && kind === 'repeat') {
           const isRelived = wallNow() <= passedUntil;
-          assert(isRelived || wallNow() > promisedUntil, `Not due: ${key}`);
+          assert(
+            isRelived || isPastDay14({ at: now, wall: wallNow() }),
+            `Not due: ${key}`,
+          );
           count(
             `excused: repeat ${isRelived ? 'in hours lived twice' : 'past day 14'}`,
           );
