@@ -1,7 +1,8 @@
 // Runs the real programs, each on a data folder of its own.
+import assert from 'node:assert/strict';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
@@ -20,6 +21,12 @@ process.on('exit', () => {
 });
 
 export const newFolder = () => mkdtempSync(join(ROOT, 'data-'));
+
+export const fileOf = content => {
+  const file = join(newFolder(), 'table.csv');
+  writeFileSync(file, content);
+  return file;
+};
 
 const launch = (program, args, env) => {
   const path = fileURLToPath(new URL(`../../../${program}`, import.meta.url));
@@ -44,6 +51,13 @@ export const run = async (program, args, env) => {
 
 export const admin = (DATA_DIR, ...args) =>
   run('server/admin/main.js', args, { DATA_DIR });
+
+/** The program failed with this message, and no stack trace. */
+export const assertRefused = ({ status, output }, cause) => {
+  assert.match(output, cause);
+  assert.doesNotMatch(output, /\n +at /);
+  assert.equal(status, 1);
+};
 
 /** Starts a server, and gives { url, stop } once it has printed its address. */
 export const startServer = (env, program = 'server/main.js') =>
