@@ -44,6 +44,13 @@ const addLine = async (counter, slot, fields) => {
   await button(counter, 'Save').click();
 };
 
+const draftOneLine = async (counter, standIn) => {
+  const { patient, staff } = await begin(counter, standIn);
+  await find(counter, patient.profile.memberNo);
+  await addLine(counter, 'Morning', { Name: COLD });
+  return staff;
+};
+
 const changeDose = async (counter, name, dose) => {
   await button(counter, `Edit ${name}`).click();
   await fillIn(counter, { 'Dose per intake': dose });
@@ -137,9 +144,7 @@ test('a publish whose reply is lost keeps its lines, and sent again makes one di
   page,
   standIn,
 }) => {
-  const { patient, staff } = await begin(page, standIn);
-  await find(page, patient.profile.memberNo);
-  await addLine(page, 'Morning', { Name: COLD });
+  const staff = await draftOneLine(page, standIn);
   await addLine(page, 'Morning', { Name: COLD.toUpperCase() });
   await button(page, 'Publish').click();
   await expect(shown(page, 'is listed twice')).toBeVisible();
@@ -161,9 +166,7 @@ test('a dose corrected after a lost reply is published only once the first is wi
   page,
   standIn,
 }) => {
-  const { patient, staff } = await begin(page, standIn);
-  await find(page, patient.profile.memberNo);
-  await addLine(page, 'Morning', { Name: COLD });
+  const staff = await draftOneLine(page, standIn);
   await loseNextReply(page);
   await confirm(page, 'Publish');
   await changeDose(page, COLD, '0.5');

@@ -218,6 +218,7 @@ test('with the network down, a record is hidden, and still closes on time', asyn
   standIn.setOffline(true);
   await expect(page.getByRole('alert')).toContainText("You're offline");
   await expect(name).toHaveCount(0);
+  await look(page, 'shared-record-offline');
   standIn.setOffline(false);
   await expect(name).toBeVisible();
 
