@@ -209,7 +209,7 @@ test('ready and rejected each notify once, also behind other apps and after bein
   await move(staff, first, 'received');
   await move(staff, first, 'ready');
   await listShows('sent', 'ready');
-  expect(notificationsRung()).toEqual([READY]);
+  await eventually(() => expect(notificationsRung()).toEqual([READY]));
 
   killApp();
   await move(staff, second, 'rejected', 'Out of date');

@@ -104,6 +104,7 @@ test('a bad upload is refused with its reason, and nothing is stored', async t =
     [{ images: [await aJpeg(10, 2001)] }, 400, /over 2,000 pixels/],
     [{ images: [paddedTo(PHOTOS.bytes + 1, good)] }, 413, /at most 3 MB/],
     [{ note: 'あ'.repeat(201) }, 400, /The limit is 200/],
+    [{ note: 'あ'.repeat(99999) }, 400, /The limit is 200/],
     [{ pickupAt: 'noon' }, 400, /pickup time/],
     [{ 'note[0]': 'a' }, 400, /could not be read/],
     [{ id: 'first' }, 400, /UUID/],

@@ -1,5 +1,6 @@
 import multer from 'multer';
 import sharp from 'sharp';
+import { LIMITS } from '../../rules/limits.js';
 import {
   PHOTO_COUNT,
   PHOTO_TOO_LARGE,
@@ -26,9 +27,13 @@ const readParts = multer({
   },
 }).array('images');
 
-const refusalOf = ({ code }) => {
+const refusalOf = ({ code, field }) => {
   if (code === 'LIMIT_FILE_SIZE') {
     return new HttpError(413, 'too_large', PHOTO_TOO_LARGE);
+  }
+  if (code === 'LIMIT_FIELD_VALUE') {
+    const message = `Too long. The limit is ${LIMITS.requestNote} characters.`;
+    return new HttpError(400, 'invalid', message, { field });
   }
   return code === 'LIMIT_FILE_COUNT'
     ? invalid(PHOTO_COUNT)
