@@ -8,6 +8,7 @@ import {
   selectTaken,
 } from '../src/redux/slices/notebookSlice';
 import { cycleDose, takeDoses, undoMarks } from '../src/redux/thunks/doses';
+import { addStock } from '../src/redux/thunks/medicines';
 import { loadAllMedicines } from '../src/redux/thunks/notebook';
 import { settle } from './support/phone';
 import { openAt } from './support/record';
@@ -109,6 +110,20 @@ test('stock is counted in exact decimals, and Undo gives it back', async () => {
   await app.dispatch(undoMarks(changes.slice(0, 1)));
   expect(app.stock(id)).toBe(0.8);
   expect((await openAt('2027-04-01 07:00')).stock(id)).toBe(0.8);
+});
+
+test.each([
+  ['no quantity was entered', ''],
+  ['the entered stock ran out', '1'],
+])('a pack added after %s is whole', async (_, quantity) => {
+  const id = await app.add({ quantity });
+  await takeMornings('2027-02-01', '2027-02-03');
+  await app.dispatch(addStock(id, { quantity: 28, unit: 'tablet' }));
+  expect(app.stock(id)).toBe(28);
+
+  await takeMornings('2027-02-04', '2027-02-04');
+  await app.dispatch(addStock(id, { quantity: 10, unit: 'tablet' }));
+  expect(app.stock(id)).toBe(37);
 });
 
 test('three doses tapped at once are all there after a restart', async () => {

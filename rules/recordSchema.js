@@ -19,7 +19,7 @@ const KINDS = {
       dispensingId: field.id.nullable(),
       dispensedOn: field.date.nullable(),
       // The name and strength as dispensed, by which a refill is known after a rename.
-      dispensedAs: field.freeText.default(''),
+      dispensedAs: field.freeText,
       productCode: field.productCode.nullable(),
       ingredients: field.ingredients.nullable(),
       lookupPending: z.boolean(),
@@ -62,6 +62,7 @@ const KINDS = {
       quantity: field.quantity,
       unit: field.unit,
       addedOn: field.date,
+      takenBefore: z.number().min(0),
       dispensingId: field.id.nullable(),
     },
     pack => build.packRecord(pack.medicineId, pack).id,

@@ -58,12 +58,14 @@ export const hidingRecord = (medicineId, hiddenOn) =>
 export const reminderRecord = (medicineId, enabled) =>
   part('reminder', medicineId, { enabled });
 
-/** Stock added to a running medicine. */
-export const packRecord = (
-  medicineId,
-  { key, quantity, unit, addedOn, dispensingId = null },
-) =>
-  part('pack', medicineId, { key, quantity, unit, addedOn, dispensingId }, key);
+/** Stock added to a running medicine. `takenBefore` is the amount taken until then. */
+export const packRecord = (medicineId, fields) =>
+  part(
+    'pack',
+    medicineId,
+    { dispensingId: null, takenBefore: 0, ...fields },
+    fields.key,
+  );
 
 export const markId = ({ medicineId, date, slot }) =>
   `${medicineId}/${date}/${slot}`;

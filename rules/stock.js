@@ -11,6 +11,9 @@ const LONG_TERM_DAYS = 28;
 /** Taken totals are kept per medicine and unit, in the parts of amounts.js. */
 export const totalKey = (medicineId, unit) => `${medicineId}/${unit}`;
 
+export const amountTaken = (medicineId, unit, takenTotals) =>
+  fromParts(takenTotals[totalKey(medicineId, unit)] ?? 0);
+
 /** The unit that doses, and so stock, are counted in. */
 export const doseUnit = (medicine, today) =>
   versionOn(medicine, today)?.plan.unit;
@@ -19,17 +22,25 @@ export const doseUnit = (medicine, today) =>
 export const remainingStock = (medicine, takenTotals, today) => {
   const unit = doseUnit(medicine, today);
   const supplies = [
-    { quantity: medicine.quantity, unit: medicine.quantityUnit || unit },
+    {
+      quantity: medicine.quantity,
+      unit: medicine.quantityUnit || unit,
+      takenBefore: 0,
+    },
     ...medicine.packs,
   ].filter(supply => supply.quantity !== null);
   if (!unit || !supplies.length || supplies.some(one => one.unit !== unit)) {
     return null;
   }
-  const supplied = supplies.reduce(
-    (sum, one) => sum + toParts(one.quantity),
-    0,
-  );
-  const taken = takenTotals[totalKey(medicine.id, unit)] ?? 0;
+  // Doses taken from stock that was never entered do not come out of a later pack.
+  const supplied = supplies
+    .sort((a, b) => a.takenBefore - b.takenBefore)
+    .reduce(
+      (sum, one) =>
+        Math.max(sum, toParts(one.takenBefore)) + toParts(one.quantity),
+      0,
+    );
+  const taken = toParts(amountTaken(medicine.id, unit, takenTotals));
   return { amount: fromParts(Math.max(0, supplied - taken)), unit };
 };
 

@@ -15,6 +15,7 @@ const mark = (date, slot, status, amount) =>
 export const EVERY_KIND = [
   build.medicineRecord(ID, {
     name: 'プレドニゾロン "見本"',
+    dispensedAs: 'プレドニゾロン錠5mg',
     source: 'qr',
     dispensingId: 'statement',
     dispensedOn: '2027-01-30',
@@ -62,6 +63,7 @@ export const EVERY_KIND = [
     quantity: 30,
     unit: 'capsule',
     addedOn: '2027-02-07',
+    takenBefore: 4.5,
     dispensingId: 'statement',
   }),
   mark('2027-01-31', 'morning', 'taken', 2),

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { setZone } from 'expo-localization';
 import { instantAt } from '../../rules/dates';
 import { formValues, readMedicineForm } from '../../rules/medicineForm';
@@ -18,7 +19,11 @@ let stopApp = () => {};
 
 export const killApp = () => stopApp();
 
-afterEach(() => killApp());
+// Work that is under way, such as planning reminders, must not run into the next test.
+afterEach(() => {
+  killApp();
+  return setImmediate();
+});
 
 /** Starts the app afresh over the same storage, without screens. Resolves to its store. */
 export const openApp = async () => {

@@ -37,8 +37,8 @@ const importOne = (dispensing, view, answers) => {
 
 /**
  * What importing some dispensings, oldest first, would do. `view` is the
- * notebook as { records, dispensings, days, today, now }, and `answers` is
- * { replace, from: { [question's key]: date } }. Gives:
+ * notebook as { records, dispensings, days, taken, today, now }, and `answers`
+ * is { replace, from: { [question's key]: date } }. Gives:
  *   previews    each { dispensing, placements }
  *   duplicates  the placements whose line the notebook already holds
  *   unanswered  the placements that still need a date

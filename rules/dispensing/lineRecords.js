@@ -8,6 +8,7 @@ import {
   packRecord,
   versionRecord,
 } from '../records.js';
+import { amountTaken } from '../stock.js';
 import { endOf } from './courses.js';
 import { isSameStrength, labelOf } from './drugs.js';
 
@@ -58,13 +59,17 @@ const replace = ({ line, medicine, course, from }, dispensing, { now }) => {
 const withoutPack = (pack, keptOn) =>
   pack && pack.medicineId !== keptOn ? [{ ...pack, deleted: true }] : [];
 
-const addStock = ({ line, medicine, copy }, dispensing) => {
+const addStock = ({ line, medicine, copy }, dispensing, { taken }) => {
   const unit = line.quantityUnit || line.plan?.unit;
   const pack = packRecord(medicine.id, {
     key: copy?.pack?.key ?? line.id,
     quantity: line.quantity,
     unit,
     addedOn: dispensing.dispensedOn,
+    takenBefore:
+      copy?.pack?.medicineId === medicine.id
+        ? copy.pack.takenBefore
+        : amountTaken(medicine.id, unit, taken),
     dispensingId:
       (dispensing.source === 'qr' && copy?.pack?.dispensingId) || dispensing.id,
   });

@@ -42,6 +42,7 @@ export const aNotebook = () => {
     records: records(),
     dispensings: records().filter(({ kind }) => kind === 'dispensing'),
     days: byDay(records()),
+    taken: {},
     today: day(n),
     now: 1,
   });

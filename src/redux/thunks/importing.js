@@ -12,6 +12,7 @@ import {
   selectMedicines,
   selectNotebookLoaded,
   selectRecords,
+  selectTaken,
 } from '../slices/notebookSlice';
 import { selectOwner } from '../slices/sessionSlice';
 import { loadAllMedicines, notebookOf } from './notebook';
@@ -53,7 +54,8 @@ export const readImportView = dispensings => async (dispatch, getState) => {
   );
   checkStillOpen(notebook, getState());
   const records = selectRecords(getState());
-  return { records, dispensings: known, days, today, now: Date.now() };
+  const taken = selectTaken(getState());
+  return { records, dispensings: known, days, taken, today, now: Date.now() };
 };
 
 /**

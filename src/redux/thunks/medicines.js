@@ -2,9 +2,10 @@ import * as field from '../../../rules/fields';
 import { newMedicine } from '../../../rules/medicineChanges';
 import { packRecord } from '../../../rules/records';
 import { newCustomSlot } from '../../../rules/slots';
+import { amountTaken } from '../../../rules/stock';
 import { newId } from '../../utils/newId';
 import { selectToday } from '../slices/deviceSlice';
-import { selectSlots } from '../slices/notebookSlice';
+import { selectSlots, selectTaken } from '../slices/notebookSlice';
 import { saveRecords } from './notebook';
 
 /** Resolves to the new medicine's id. */
@@ -34,6 +35,7 @@ export const addStock =
       quantity: field.checked(field.quantity, quantity),
       unit,
       addedOn: selectToday(getState()),
+      takenBefore: amountTaken(medicineId, unit, selectTaken(getState())),
     });
     await dispatch(saveRecords([pack]));
     return saveRecords([{ ...pack, deleted: true }]);

@@ -29,6 +29,9 @@ const AsNeededRow = ({ item, date, today, zone, marking, onChangeTime }) => {
     <Column gap={8} style={styles.row}>
       <Column gap={0}>
         <MedicineName medicine={medicine} />
+        {medicine.usageText ? (
+          <Text tone="muted">{medicine.usageText}</Text>
+        ) : null}
         {date === today && (
           <Text>
             {last && `Last taken ${lastDay} at ${timeOf(last)}\n`}
