@@ -101,6 +101,10 @@ test.each([
     'a byte order mark and CRLF',
     file => `\uFEFF${file.replaceAll('\n', '\r\n')}`,
   ],
+  [
+    'its keys in another order',
+    file => file.replace(/("kind":"\w+"),("id":".+?")/g, '$2,$1'),
+  ],
   ['other indentation', file => JSON.stringify(JSON.parse(file), null, 4)],
 ])('a backup saved again with %s restores the same', async (_, resave) => {
   const { records, file } = await backUpAndWipe();
@@ -182,6 +186,6 @@ test('the history file keeps what users typed as text in a spreadsheet', async (
       strength: `'+5, "mg"`,
       'marked at': '2027-02-08 09:00',
     },
-    { 'Condition note': "'-2 kg\nめまい" },
+    { 'condition note': "'-2 kg\nめまい" },
   ]);
 });

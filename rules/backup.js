@@ -1,5 +1,5 @@
 // A backup is one JSON object: { app, format, exportedAt, records, checksum }.
-// The checksum is the CRC-32 of the records' JSON texts, one after another.
+// The checksum is the CRC-32 of the records' canonical texts, one after another.
 import crc32 from 'crc-32';
 import { instant } from './fields.js';
 import { LIMITS } from './limits.js';
@@ -18,16 +18,26 @@ export const checkBackupSize = bytes => {
   }
 };
 
+// Keys are sorted, so a file that a JSON tool has saved again still restores.
+const canonical = value =>
+  value && typeof value === 'object'
+    ? `{${Object.keys(value)
+        .sort()
+        .map(key => `${key}:${canonical(value[key])}`)}}`
+    : value;
+
+const withRecord = (checksum, record) =>
+  crc32.str(canonical(record).normalize(), checksum);
+
 /** Collects records with `add`; `text` gives the file. */
 export const startBackup = exportedAt => {
   const lines = [];
   let checksum = 0;
   return {
     add: records => {
-      for (const record of records) {
-        const line = JSON.stringify({ ...record, unsent: undefined });
-        checksum = crc32.str(line, checksum);
-        lines.push(line);
+      for (const { unsent, ...record } of records) {
+        checksum = withRecord(checksum, record);
+        lines.push(JSON.stringify(record));
       }
     },
     text: () =>
@@ -78,7 +88,7 @@ export const readBackup = async (text, onProgress) => {
         `This backup is damaged: entry ${records.length + 1} has a wrong ${field}.`,
       );
     }
-    checksum = crc32.str(JSON.stringify(raw), checksum);
+    checksum = withRecord(checksum, raw);
     if (records.push(data) % CHECKED_AT_ONCE === 0) {
       await onProgress(records.length / file.records.length);
     }
