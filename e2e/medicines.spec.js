@@ -47,6 +47,27 @@ test('mistakes are named beside their fields, and nothing typed is lost', async 
   await expect(textbox(page, 'Strength')).toHaveValue('');
 });
 
+test("the browser's Back closes a sheet or a screen, and asks before losing input", async ({
+  page,
+}) => {
+  await openTab(page, 'Medicines');
+  await button(page, 'Add medicine').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+
+  await startAdding(page);
+  await fillIn(page, { Name: 'Aspirin' });
+  await page.goBack();
+  await answer(page, 'Keep editing');
+  await page.goBack();
+  await answer(page, 'Discard');
+  await expect(heading(page, 'Medicines')).toBeVisible();
+  await page.goBack();
+  await expect(heading(page, 'Today')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
 test('a medicine can be entered by keyboard alone', async ({ page }) => {
   await startAdding(page);
   const tabTo = async control => {

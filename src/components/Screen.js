@@ -116,7 +116,6 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
   },
   titleRow: {
-    alignContent: 'center',
     minHeight: 64,
     paddingLeft: 16,
     paddingRight: 12,

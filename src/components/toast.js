@@ -17,6 +17,10 @@ export const toastError = error => show(explain(error), { failed: true });
 /** `undo`, when given, is an async function offered beside the message. */
 export const toast = (message, undo) => show(message, { undo });
 
+export const hideToast = () => {
+  Toast.hide();
+};
+
 const ToastLine = ({ isVisible, text1, props: { failed, undo } }) =>
   isVisible && (
     <Row
@@ -33,7 +37,7 @@ const ToastLine = ({ isVisible, text1, props: { failed, undo } }) =>
       <Tappable
         style={styles.button}
         onPress={() => {
-          Toast.hide();
+          hideToast();
           undo?.().catch(toastError);
         }}
       >

@@ -6,6 +6,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { answerBackButton } from '../device/backButton';
 import { landingChanged, selectSession } from '../redux/slices/sessionSlice';
 import { frontOnly } from './frontOnly';
 
@@ -26,6 +27,8 @@ export const Navigator = ({ routes }) => {
       }
     }
   }, [ready, landing, navigator, dispatch]);
+
+  useEffect(() => answerBackButton(navigator), [navigator]);
 
   return (
     <NavigationContainer

@@ -41,6 +41,12 @@ export const TextField = ({
 };
 
 const styles = StyleSheet.create({
-  tall: { minHeight: 100, textAlignVertical: 'top' },
+  // A margin in place of padding keeps scrolled text from running under the label.
+  tall: {
+    minHeight: 86,
+    marginTop: 14,
+    paddingTop: 0,
+    textAlignVertical: 'top',
+  },
   locked: { color: palette.muted },
 });

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { endDateOf } from '../../../rules/medicineChanges';
@@ -6,6 +7,7 @@ import { describeCourse, describePlan } from '../../../rules/wording';
 import { selectToday } from '../../redux/slices/deviceSlice';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { hideToast } from '../toast';
 
 /** The entry as typed so far, or null while its schedule cannot be read. */
 export const useTypedEntry = (form, keptDays) => {
@@ -22,6 +24,8 @@ export const SaveBar = ({ form, slots, keptDays, task, title = 'Save' }) => {
   const entry = useTypedEntry(form, keptDays);
   const { errors } = useFormState({ control: form.control });
   const course = entry && { ...entry, endDate: endDateOf(entry) };
+  // The last screen's toast would cover the sentence.
+  useEffect(hideToast, []);
 
   return (
     <>

@@ -1,0 +1,2 @@
+/** On Android, React Navigation and sheets answer Back by themselves. */
+export const answerBackButton = () => {};
