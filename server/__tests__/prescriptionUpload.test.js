@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import sharp from 'sharp';
+import { DAY } from '../../rules/dates.js';
 import { PHOTOS } from '../../rules/prescription.js';
 import {
   makePatient,
@@ -162,4 +163,22 @@ test("deleting an account leaves no request, image or event of its own, and all 
   assert.deepEqual(rowCounts(standIn), [1, 1, 1]);
   await other.call('DELETE', '/api/me');
   assert.deepEqual(rowCounts(standIn), [0, 0, 0]);
+});
+
+test('an account sends at most 20 a day, even all at once, and can still repeat one', async t => {
+  const { standIn, patient } = await setUp(t);
+  const id = await send(patient);
+  const replies = await Promise.all(
+    Array.from({ length: 21 }, () => upload(patient)),
+  );
+  assert.deepEqual(
+    replies
+      .filter(({ status }) => status !== 201)
+      .map(({ body }) => body.error),
+    ['too_many_sends', 'too_many_sends'],
+  );
+  assert.equal((await upload(patient, { id })).status, 200);
+
+  standIn.clock.advance(DAY);
+  assert.equal((await upload(patient)).status, 201);
 });

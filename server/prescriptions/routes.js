@@ -8,6 +8,9 @@ import { pharmacyStore } from '../pharmacies/store.js';
 import { cleanImage, multipart } from './images.js';
 import { requestStore } from './store.js';
 
+// Anyone can sign up, so one account must not be able to flood a queue or the disk.
+const SENDS_A_DAY = 20;
+
 const LIMIT = 'A list can show 1 to 10,000 requests.';
 
 const listSchema = z.object({
@@ -63,6 +66,13 @@ export const prescriptionRoutes = context => {
 
   const storeUpload = ({ user }, res) => {
     const { fields, images } = res.locals.upload;
+    if (
+      !requests.find(user, fields.id) &&
+      requests.hasSentInADay(user, SENDS_A_DAY)
+    ) {
+      const message = `You can send up to ${SENDS_A_DAY} prescriptions a day. Take this one to the pharmacy, or send it tomorrow.`;
+      throw new HttpError(409, 'too_many_sends', message);
+    }
     const isNew = requests.add(user, fields, images);
     const request = requests.find(user, fields.id);
     if (!request) {

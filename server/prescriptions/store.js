@@ -1,3 +1,4 @@
+import { DAY } from '../../rules/dates.js';
 import { isClosed, stepsTo } from '../../rules/requestStatus.js';
 import { eventStore } from '../events/store.js';
 
@@ -50,6 +51,12 @@ export const requestStore = context => {
       'SELECT jpeg FROM prescription_images WHERE request_id = ? AND position = ?',
     )
     .pluck();
+  const selectNthLatest = db
+    .prepare(
+      `SELECT created_at FROM prescription_requests WHERE user_id = ?
+       ORDER BY seq DESC LIMIT 1 OFFSET ? - 1`,
+    )
+    .pluck();
   const insert = db.prepare(
     `INSERT INTO prescription_requests
        (id, user_id, pharmacy_id, image_count, pickup_at, note, status, created_at)
@@ -87,6 +94,9 @@ export const requestStore = context => {
     find,
     sentBy: newestOf(VIEWS.patient),
     queueOf: newestOf(`${VIEWS.staff} AND closed_at IS NULL`),
+
+    hasSentInADay: (user, count) =>
+      selectNthLatest.get(user.id, count) > now() - DAY,
 
     /** Cancelling takes the pictures back from the store. */
     imageOf: (user, id, position) => {
