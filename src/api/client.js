@@ -5,7 +5,7 @@ import { Refusal } from '../../rules/refusal';
 import { serverAddress } from '../device/serverAddress';
 
 /** `status` and `code` are the server's; both are undefined when `offline`. */
-export class ApiError extends Refusal {
+class ApiError extends Refusal {
   constructor(response, config) {
     super(
       response

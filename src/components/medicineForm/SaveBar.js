@@ -10,7 +10,7 @@ import { Text } from '../Text';
 import { hideToast } from '../toast';
 
 /** The entry as typed so far, or null while its schedule cannot be read. */
-export const useTypedEntry = (form, keptDays) => {
+const useTypedEntry = (form, keptDays) => {
   const { entry, errors } = readMedicineForm(
     useWatch({ control: form.control }),
     keptDays,
