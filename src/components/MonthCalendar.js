@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, memo, useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import { addDays, formatDate, lastDayOf, monthOf } from '../../rules/dates';
@@ -13,31 +13,42 @@ import { Text } from './Text';
 // The library memoises its days, so what they show reaches them by context.
 const CalendarProps = createContext();
 
-const Day = ({ date: { dateString: date, day } }) => {
-  const { selected, today, lastDate, lookOf, onSelect } =
-    useContext(CalendarProps);
-  const look = lookOf?.(date);
-  return (
+const Cell = memo(
+  ({ date, day, look, isToday, selected, disabled, onSelect }) => (
     <Tappable
       label={[formatDate(date, 'D MMMM YYYY'), look?.word]
         .filter(Boolean)
         .join(', ')}
-      disabled={date > lastDate}
+      disabled={disabled}
       onPress={() => onSelect(date)}
       style={[
         styles.day,
-        date === today && styles.today,
-        date === selected && styles.selected,
-        date > lastDate && styles.beyond,
+        isToday && styles.today,
+        selected && styles.selected,
+        disabled && styles.beyond,
       ]}
     >
       <Text kind="fixedLarge">{day}</Text>
-      {lookOf && (
+      {look !== undefined && (
         <View style={styles.mark}>
           {look && <Icon name={look.icon} tone={look.tone} size={16} />}
         </View>
       )}
     </Tappable>
+  ),
+);
+
+const Day = ({ date: { dateString: date, day } }) => {
+  const { selected, today, lastDate, lookOf, onSelect } =
+    useContext(CalendarProps);
+  return (
+    <Cell
+      {...{ date, day, onSelect }}
+      look={lookOf && (lookOf(date) ?? null)}
+      isToday={date === today}
+      selected={date === selected}
+      disabled={date > lastDate}
+    />
   );
 };
 

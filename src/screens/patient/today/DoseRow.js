@@ -1,4 +1,6 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { localTime } from '../../../../rules/dates';
 import { formatAmount } from '../../../../rules/units';
 import { DOSE_LOOKS } from '../../../components/DoseStatus';
@@ -11,7 +13,12 @@ import { radius, tones } from '../../../styles/theme';
 
 const TIME_WIDTH = 56;
 
-export const DoseRow = ({ dose, slotTitle, zone, onPress, onChangeTime }) => {
+// Doses are computed afresh after each mark, but only the marked row needs drawing.
+const isSameRow = ({ dose, ...props }, { dose: next, ...nextProps }) =>
+  shallowEqual(dose, next) && shallowEqual(props, nextProps);
+
+export const DoseRow = memo(props => {
+  const { dose, slot, slotTitle, zone, marking, onChangeTime } = props;
   const { medicine, status, markedAt } = dose;
   const { word, icon, tone } = DOSE_LOOKS[dose.overdue ? 'overdue' : status];
   const amount = formatAmount(dose.amount, dose.unit);
@@ -24,7 +31,7 @@ export const DoseRow = ({ dose, slotTitle, zone, onPress, onChangeTime }) => {
         accessibilityHint={[medicine.strength, dose.overdue && word]
           .filter(Boolean)
           .join('. ')}
-        onPress={onPress}
+        onPress={() => marking.cycle(dose, slot)}
         style={styles.dose}
       >
         <Icon name={icon} tone={tone} size={32} />
@@ -41,7 +48,7 @@ export const DoseRow = ({ dose, slotTitle, zone, onPress, onChangeTime }) => {
       {status === 'taken' && (
         <Tappable
           label={`Change time ${time}, ${medicine.name}`}
-          onPress={onChangeTime}
+          onPress={() => onChangeTime(dose)}
           style={styles.time}
         >
           <Icon name="clock-edit-outline" tone={tone} size={20} />
@@ -59,7 +66,7 @@ export const DoseRow = ({ dose, slotTitle, zone, onPress, onChangeTime }) => {
       )}
     </View>
   );
-};
+}, isSameRow);
 
 const styles = StyleSheet.create({
   row: { borderRadius: radius.card },

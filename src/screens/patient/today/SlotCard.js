@@ -65,11 +65,8 @@ export const SlotCard = ({
       {doses.map(dose => (
         <DoseRow
           key={dose.id}
-          dose={dose}
           slotTitle={title}
-          zone={zone}
-          onPress={() => marking.cycle(dose, slot)}
-          onChangeTime={() => onChangeTime(dose)}
+          {...{ dose, slot, zone, marking, onChangeTime }}
         />
       ))}
     </Card>

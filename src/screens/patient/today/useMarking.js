@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { formatDate, localDate } from '../../../../rules/dates';
 import { isTooEarly } from '../../../../rules/dayPlan';
@@ -12,10 +13,7 @@ import {
   unmarkDose,
 } from '../../../redux/thunks/doses';
 
-/** Today's ways to mark. Each says what it did and offers Undo. */
-export const useMarking = view => {
-  const dispatch = useDispatch();
-
+const waysToMark = (dispatch, view) => {
   const mark = (action, describe) =>
     dispatch(action).then(
       changes => toast(describe(changes), () => dispatch(undoMarks(changes))),
@@ -59,4 +57,13 @@ export const useMarking = view => {
     remove: (intake, medicine) =>
       mark(unmarkDose(intake), () => `${medicine.name}: intake removed`),
   };
+};
+
+/** Today's ways to mark. Each says what it did and offers Undo. */
+export const useMarking = ({ slots, now, zone }) => {
+  const dispatch = useDispatch();
+  return useMemo(
+    () => waysToMark(dispatch, { slots, now, zone }),
+    [dispatch, slots, now, zone],
+  );
 };
