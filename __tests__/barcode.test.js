@@ -1,4 +1,5 @@
 import { phoneStorage } from '@react-native-async-storage/async-storage';
+import { setConnected } from '@react-native-community/netinfo';
 import { act, render, screen, userEvent } from '@testing-library/react-native';
 import { AppState, Linking, Vibration } from 'react-native';
 import { phoneCamera } from 'react-native-vision-camera';
@@ -25,12 +26,16 @@ const fromIos = reported;
 const fromAndroid = (type, value) =>
   reported(type, value, { rawBytes: [...Buffer.from(value ?? '\x8c')] });
 
-const openScanner = async () => {
-  render(<App />);
-  await press('Use on this device');
+const goToScanner = async () => {
   await press('Add medicine');
   await press('Scan barcode');
   await find('Look up');
+};
+
+const openScanner = async () => {
+  render(<App />);
+  await press('Use on this device');
+  await goToScanner();
 };
 
 const lookUp = async code => {
@@ -143,4 +148,22 @@ test('a dose corrected in the master is offered, and never swapped unseen', asyn
   expect(dose()).toHaveDisplayValue('1');
   await userEvent.press(offer);
   expect(dose()).toHaveDisplayValue('0.5');
+});
+
+test('a name typed offline survives a restart, and the master fills in the rest', async () => {
+  setConnected(false);
+  await openScanner();
+  await lookUp(PAIN_RELIEF);
+  await text('Could not check');
+  await userEvent.paste(screen.getByLabelText('Name'), 'Headache pills');
+
+  screen.unmount();
+  setConnected(true);
+  render(<App />);
+  await goToScanner();
+  await lookUp(PAIN_RELIEF);
+  await text(/what you typed last time/);
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Headache pills');
+  await press('More details');
+  expect(await screen.findByDisplayValue(/with alcohol/)).toBeOnTheScreen();
 });

@@ -7,7 +7,7 @@ const NOT_A_MEDICINE = /^(97[789]|491|9[89]|0[24]|2)/;
 
 const MANUALLY = 'or enter the medicine manually.';
 
-export const QR_NOT_BARCODE = `This is a QR code, not a product barcode. Scan the striped barcode on the box, ${MANUALLY}`;
+const QR_NOT_BARCODE = `This is a QR code, not a product barcode. Scan the striped barcode on the box, ${MANUALLY}`;
 
 /** The 13th digit, given the first 12. */
 export const checkDigit = digits => {

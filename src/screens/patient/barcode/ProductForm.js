@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import {
   checkIngredients,
   describeShared,
 } from '../../../../rules/ingredients';
-import {
-  fillForm,
-  isSameProduct,
-  productFormValues,
-  productFromEntry,
-  withProduct,
-} from '../../../../rules/products';
+import { productFromEntry } from '../../../../rules/products';
 import { MedicineFields } from '../../../components/medicineForm/MedicineFields';
 import { SaveBar } from '../../../components/medicineForm/SaveBar';
-import { useMedicineForm } from '../../../components/medicineForm/useMedicineForm';
 import { ask } from '../../../components/modals/ask';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
@@ -27,40 +20,14 @@ import {
   selectSlots,
 } from '../../../redux/slices/notebookSlice';
 import { rememberProduct } from '../../../redux/thunks/products';
-import { DraftNotice, useDraft } from '../medicines/draft';
+import { DraftNotice } from '../medicines/draft';
 import {
   IngredientsLeftOpen,
   SAME_INGREDIENT,
   SharedIngredients,
 } from './IngredientNotices';
 import { ProductCard } from './ProductCard';
-
-/**
- * A medicine form that starts from a product. An answer that comes later fills
- * its blanks. If that differs from what was remembered, `takeNewer` starts over from it.
- */
-const useProductForm = (product, today) => {
-  const [basis, setBasis] = useState(product);
-  const form = useMedicineForm(productFormValues(basis, today));
-  const isNewer = !isSameProduct(basis, product);
-
-  useEffect(() => {
-    if (isNewer) {
-      const values = fillForm(form.getValues(), product);
-      // The defaults move too, so that only what was typed counts as unsaved.
-      form.reset(fillForm(form.formState.defaultValues, product));
-      form.reset(values, { keepDefaultValues: true });
-    }
-  }, [form, isNewer, product]);
-
-  const takeNewer = () => {
-    form.reset(withProduct(form.getValues(), product), {
-      keepDefaultValues: true,
-    });
-    setBasis(product);
-  };
-  return { form, takeNewer: basis && isNewer ? takeNewer : null };
-};
+import { useProductForm } from './useProductForm';
 
 export const ProductForm = ({ title, lookup }) => {
   const { code, product, outcome, isAnswered } = lookup;
@@ -70,8 +37,7 @@ export const ProductForm = ({ title, lookup }) => {
   const slots = useSelector(selectSlots);
   const medicines = useSelector(selectMedicines);
   const add = useAddMedicine();
-  const { form, takeNewer } = useProductForm(product, today);
-  const draft = useDraft(form, 'barcode', code);
+  const { form, draft, takeNewer } = useProductForm(lookup, today);
   const allowLeaving = useLeaveGuard(form.formState.isDirty, draft.forget);
   const ingredients = product?.ingredients;
   const check = useMemo(
