@@ -3,6 +3,7 @@ import { setConnected } from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import BackgroundFetch from 'react-native-background-fetch';
 import { phoneFiles } from 'react-native-blob-util';
+import { HOUR } from '../rules/dates';
 import { registerEventFetch } from '../src/background/requestEvents';
 import { appBackgrounded } from '../src/redux/slices/deviceSlice';
 import {
@@ -287,7 +288,10 @@ test('deleting the account leaves no row on the server and no photo on the phone
 
 test('the list shows twenty, keeps those for offline use, and fetches more when asked', async () => {
   setConnected(false);
-  await Promise.all(Array.from({ length: 23 }, () => send(patient)));
+  for (let sent = 0; sent < 23; sent++) {
+    standIn.clock.advance(2 * HOUR);
+    await send(patient);
+  }
   setConnected(true);
   await stateBecomes({ more: true });
   expect(listed()).toHaveLength(20);

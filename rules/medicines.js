@@ -14,9 +14,10 @@ export const medicinesFrom = records => {
   const medicines = new Map();
   for (const record of records) {
     if (record.kind === 'medicine') {
-      const parts = { versions: [], packs: [], hiddenOn: null, remind: true };
-      // Several times faster than spreading, and every launch runs it.
-      medicines.set(record.id, Object.assign({}, record, parts));
+      const medicine = { hiddenOn: null, remind: true, ...record };
+      medicine.versions = [];
+      medicine.packs = [];
+      medicines.set(record.id, medicine);
     }
   }
   for (const record of records) {

@@ -10,8 +10,7 @@ import { openNotebook } from '../storage/notebook';
 export const readView = async owner => {
   const notebook = openNotebook(owner);
   const zone = currentZone();
-  const { records } = await notebook.load();
-  const days = await notebook.readDays(
+  const { records, days } = await notebook.load(
     ...markedDates(localDate(Date.now(), zone)),
   );
   return {

@@ -45,33 +45,44 @@ const byPage = refs => {
 export const openNotebook = owner => {
   const shelf = openShelf(owner);
 
-  /** Settings, recent medicines and their taken totals, as { records, taken }. */
-  const load = () =>
+  /** Reads the named pages and those that hold some dates, in one call. */
+  const readTogether = async (names, dates) => {
+    const pageOfDate = date => MONTH + monthOf(date);
+    const all = [...new Set([...names, ...dates.map(pageOfDate)])];
+    const pages = await shelf.readPages(all);
+    const days = {};
+    for (const date of dates) {
+      days[date] = groupIn(pages[all.indexOf(pageOfDate(date))], date);
+    }
+    return { pages: pages.slice(0, names.length), days };
+  };
+
+  /** Marks and notes as { date: { id: record } }, for every date in the range. */
+  const readDays = (from, to) =>
+    exclusively(
+      async () => (await readTogether([], datesBetween(from, to))).days,
+    );
+
+  /** Settings and recent medicines as `records`, their `taken` totals, and the `days` of any range. */
+  const load = (from, to) =>
     exclusively(async () => {
       const index = await shelf.readIndex();
-      const [settings, ...open] = await shelf.readPages([
-        SETTINGS,
-        ...index.open,
-      ]);
+      const {
+        pages: [settings, ...open],
+        days,
+      } = await readTogether(
+        [SETTINGS, ...index.open],
+        from ? datesBetween(from, to) : [],
+      );
       const taken = { ...index.taken };
       open.forEach(page => addTaken(taken, page.head.taken));
       const medicines = open.filter((_, n) =>
         index.open[n].startsWith(MEDICINE),
       );
-      const records = [settings, ...medicines].flatMap(recordsIn);
+      const records = [].concat(...[settings, ...medicines].map(recordsIn));
       // Tidying only speeds up the next launch, so a full disk must not stop this one.
       await shelf.tidy(index, open, records).catch(() => {});
-      return { records, taken };
-    });
-
-  /** Marks and notes as { date: { id: record } }, for every date in the range. */
-  const readDays = (from, to) =>
-    exclusively(async () => {
-      const dates = datesBetween(from, to);
-      const months = [...new Set(dates.map(monthOf))];
-      const pages = await shelf.readPages(months.map(month => MONTH + month));
-      const dayOf = date => groupIn(pages[months.indexOf(monthOf(date))], date);
-      return Object.fromEntries(dates.map(date => [date, dayOf(date)]));
+      return { records, taken, days };
     });
 
   const readUnder = prefix =>

@@ -41,11 +41,12 @@ export const notebookSlice = createSlice({
     taken: {},
   },
   reducers: {
-    notebookLoaded: (state, { payload: { records, taken } }) => {
+    notebookLoaded: (state, { payload: { records, taken, days } }) => {
       state.loaded = true;
       state.error = null;
       state.records = withRecords(original(state).records, records);
-      state.taken = taken;
+      state.taken = freeze(taken);
+      state.days = freeze(days);
     },
     notebookUnreadable: (state, { payload }) => {
       state.error = payload;
@@ -54,10 +55,8 @@ export const notebookSlice = createSlice({
       state.hasAllMedicines = true;
       state.records = withRecords(original(state).records, payload);
     },
-    daysLoaded: (state, { payload: { days, forgetOthers } }) => {
-      state.days = freeze(
-        forgetOthers ? days : { ...original(state).days, ...days },
-      );
+    daysLoaded: (state, { payload }) => {
+      state.days = freeze({ ...original(state).days, ...payload });
     },
     recordsStored: (state, { payload: { records, takenChange } }) => {
       const before = original(state);

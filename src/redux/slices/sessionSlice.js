@@ -1,4 +1,4 @@
-import { createAction, createSlice } from '@reduxjs/toolkit';
+import { createAction, createSlice, original } from '@reduxjs/toolkit';
 import { GUEST } from '../../storage/deviceState';
 
 export const sessionSlice = createSlice({
@@ -19,7 +19,7 @@ export const sessionSlice = createSlice({
   },
   reducers: {
     sessionChanged: (state, { payload }) => ({
-      ...state,
+      ...original(state),
       restored: true,
       error: null,
       ...payload,

@@ -38,28 +38,19 @@ export const loadAllMedicines = () => async (dispatch, getState) => {
 };
 
 /** Loads a range of days, with the medicines that were running then. */
-export const loadDays =
-  (from, to, forgetOthers = false) =>
-  async (dispatch, getState) => {
-    if (from < addDays(selectToday(getState()), -RECENT_DAYS)) {
-      await dispatch(loadAllMedicines());
-    }
-    await dispatch(
-      show(
-        notebook => notebook.readDays(from, to),
-        days => daysLoaded({ days, forgetOthers }),
-      ),
-    );
-  };
+export const loadDays = (from, to) => async (dispatch, getState) => {
+  if (from < addDays(selectToday(getState()), -RECENT_DAYS)) {
+    await dispatch(loadAllMedicines());
+  }
+  await dispatch(show(notebook => notebook.readDays(from, to), daysLoaded));
+};
 
 /** Loads what Today shows first. Other days are read again when next wanted. */
 export const loadNotebook = () => async (dispatch, getState) => {
   const today = selectToday(getState());
+  const strip = [addDays(today, -STRIP_REACH), addDays(today, STRIP_REACH)];
   try {
-    await dispatch(
-      loadDays(addDays(today, -STRIP_REACH), addDays(today, STRIP_REACH), true),
-    );
-    await dispatch(show(notebook => notebook.load(), notebookLoaded));
+    await dispatch(show(notebook => notebook.load(...strip), notebookLoaded));
   } catch (error) {
     dispatch(notebookUnreadable(explain(error)));
   }
