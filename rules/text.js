@@ -1,4 +1,6 @@
-export const characterCount = text => Array.from(text).length;
+/** Code points, counted without making a list of a huge text. */
+export const characterCount = text =>
+  text.replace(/[\uD800-\uDBFF][\uDC00-\uDFFF]/g, '_').length;
 
 // On a phone, each use of Intl is a slow call into the platform.
 export const withThousands = number =>

@@ -15,7 +15,8 @@ export const pick = async () => {
       code: errorCodes.OPERATION_CANCELED,
     });
   }
-  return [{ uri: 'content://documents/1', size: offered.length }];
+  // The worst case: a provider that does not know the size.
+  return [{ uri: 'content://documents/1', size: null }];
 };
 
 export const keepLocalCopy = async ({ files: [{ fileName }] }) => {

@@ -27,7 +27,7 @@ export const exportFile = async ({ name, mimeType, text }) => {
   await shareAsync(`file://${path}`, { mimeType });
 };
 
-const readPicked = async uri => {
+const readPicked = async (uri, checkSize) => {
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'picked' }],
     destination: 'cachesDirectory',
@@ -37,17 +37,20 @@ const readPicked = async uri => {
   }
   const path = decodeURIComponent(copy.localUri.replace(/^file:\/\//, ''));
   try {
+    // Some Android providers give the picker no size.
+    checkSize(Number((await fs.stat(path)).size));
     return await fs.readFile(path, 'utf8');
   } finally {
     await fs.unlink(path);
   }
 };
 
-/** Resolves to { size, text() }, or to null if the user backs out. */
-export const chooseFile = async () => {
+/** Resolves to a chosen file's text, or to null if the user backs out. `checkSize(bytes)` may refuse it unread. */
+export const chooseFile = async checkSize => {
   try {
     const [{ uri, size }] = await pick();
-    return { size, text: () => readPicked(uri) };
+    checkSize(size);
+    return await readPicked(uri, checkSize);
   } catch (error) {
     if (error.code === errorCodes.OPERATION_CANCELED) {
       return null;

@@ -11,11 +11,14 @@ export const exportFile = async ({ name, mimeType, text }) => {
   }).click();
 };
 
-export const chooseFile = () =>
-  new Promise(resolve => {
+export const chooseFile = async checkSize => {
+  const file = await new Promise(resolve => {
     Object.assign(document.createElement('input'), {
       type: 'file',
       onchange: event => resolve(event.target.files[0] ?? null),
       oncancel: () => resolve(null),
     }).click();
   });
+  checkSize(file?.size);
+  return file && file.text();
+};

@@ -77,14 +77,13 @@ export const exportHistory = onProgress => async (dispatch, getState) => {
 
 /** Reads a chosen file and changes nothing. Resolves to a preview for `restoreBackup`, or null. */
 export const previewBackup = onProgress => async (dispatch, getState) => {
-  const file = await chooseFile();
-  if (!file) {
+  const text = await chooseFile(checkBackupSize);
+  if (text === null) {
     return null;
   }
-  checkBackupSize(file.size);
   const report = paced(onProgress);
   await report(0);
-  const { exportedAt, records } = await readBackup(await file.text(), share =>
+  const { exportedAt, records } = await readBackup(text, share =>
     report(share * 0.8),
   );
 
