@@ -14,6 +14,9 @@ import {
 export const FOLLOW_UP_MINUTES = 30;
 const FOLLOW_UPS = 2;
 
+// Moving the morning can move a bedtime by a day while its time stays the same.
+const timeOf = slot => (slot.afterMidnight ? `${slot.time}+1` : slot.time);
+
 /** Names one ring. A slot that is moved to another time rings anew. */
 export const ringKey = ({ kind, date, slot, time }) =>
   `${kind}/${date}/${slot}/${time}`;
@@ -38,7 +41,7 @@ const reminder = (kind, name, when, content, { owner, zone, timing }) => ({
   at: when.at,
   date: when.date ?? '',
   slot: when.slot?.id ?? '',
-  time: when.slot?.time ?? '',
+  time: when.slot ? timeOf(when.slot) : '',
   title: content.title,
   body: content.body,
   medicineIds: content.medicineIds ?? '',
@@ -69,7 +72,7 @@ export const planReminders = (slots, log, room, view) => {
     kind =>
     ({ date, slot, at }) =>
       at > now &&
-      !rung.has(ringKey({ kind, date, slot: slot.id, time: slot.time }));
+      !rung.has(ringKey({ kind, date, slot: slot.id, time: timeOf(slot) }));
   const ahead = open.filter(isToCome('alarm'));
 
   const snoozed = log.snoozes.flatMap(snooze => {

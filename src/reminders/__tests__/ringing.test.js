@@ -125,6 +125,16 @@ describe.each(['ios', 'android'])('on %s', os => {
     ]);
   });
 
+  test('a bedtime that a later morning turns into the night after still rings that night', async () => {
+    await moveSlot('morning', '01:00');
+    await moveSlot('bedtime', '09:00');
+    await add({ slots: ['bedtime'] });
+    await waitUntil('2027-02-10 10:00');
+    await moveSlot('morning', '17:00');
+    await waitUntil('2027-02-11 10:00');
+    expect(ringTimes()).toEqual(['02-10 09:00', '02-11 09:00']);
+  });
+
   test('a 16:00 slot moved at 15:00 to 17:50 rings once, at 17:50', async () => {
     await moveSlot('noon', '16:00');
     await add({ slots: ['noon'] });

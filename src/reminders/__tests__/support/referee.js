@@ -1,9 +1,10 @@
 // Holds what rang against what the reference says should ring, and throws at
 // the first missed, doubled or wrong alarm, or silent end.
 import assert from 'node:assert/strict';
-import { dateOf, DAY, MINUTE, wallClock } from './reference';
+import { dateOf, DAY, MINUTE, skippedBy, wallClock } from './reference';
 
 const FOLLOW_UP = 30 * MINUTE;
+const LOOK_BACK = FOLLOW_UP + 60 * MINUTE;
 
 const keyOf = ({ kind, day, slot, time }) =>
   [kind, dateOf(day), slot, kind !== 'snooze' && time].join(' ');
@@ -22,13 +23,14 @@ export const newReferee = (reference, world, tally) => {
   // alarm is set for hours that had passed before the clock went back.
   let keepsOldZone = false;
   let passedUntil = 0;
+  let plannedIn;
 
   const owe = (kind, slot, at, excuse) => {
     const ids = reference.toRemind(slot.day, slot.slot);
     const ring = { ...slot, kind, at, ids, excuse };
     const earlier = kind !== 'snooze' && rung.get(keyOf(ring));
     if (ids.length > 0 && (!earlier || earlier === 'repeat')) {
-      owed.push({ ...ring, again: Boolean(earlier) });
+      owed.push({ ...ring, optional: ring.optional || Boolean(earlier) });
     }
   };
 
@@ -43,7 +45,7 @@ export const newReferee = (reference, world, tally) => {
     Math.max(at - opened.at, wall - opened.wall) > 14 * DAY;
 
   const settle = ring => {
-    if (ring.kind === 'followUp' || ring.again) {
+    if (ring.kind === 'followUp' || ring.optional) {
       return;
     }
     if (ring.excuse) {
@@ -58,6 +60,7 @@ export const newReferee = (reference, world, tally) => {
   const appRan = () => {
     keepsOldZone = false;
     passedUntil = 0;
+    plannedIn = world.zone;
   };
 
   return {
@@ -89,18 +92,28 @@ export const newReferee = (reference, world, tally) => {
     timePassed: (from, to, asleep) => {
       const { zone } = world;
       owed.forEach(ring => (ring.excuse ||= asleep));
-      for (const slot of reference.slotsBetween(from - FOLLOW_UP, to, zone)) {
-        if (slot.at > from) {
-          owe('alarm', slot, slot.at, asleep || excuseFor(slot));
+      for (const slot of reference.slotsBetween(from - LOOK_BACK, to, zone)) {
+        // On iOS, a time that a clock change moved stays moved on a journey.
+        const moved = !world.isAndroid && plannedIn !== zone;
+        const at = slot.at + (moved ? skippedBy(slot.wall, plannedIn) : 0);
+        if (at > from && at <= to) {
+          owe(
+            'alarm',
+            { ...slot, shifted: at > slot.at },
+            at,
+            asleep || excuseFor(slot),
+          );
         }
-        if (slot.at + FOLLOW_UP <= to) {
-          owe('followUp', slot, slot.at + FOLLOW_UP, asleep);
+        if (at + FOLLOW_UP > from && at + FOLLOW_UP <= to) {
+          owe('followUp', slot, at + FOLLOW_UP, asleep);
         }
       }
-      for (const { day, slot, at } of snoozes.filter(one => one.at <= to)) {
+      for (const { day, slot, at, optional } of snoozes.filter(
+        one => one.at <= to,
+      )) {
         const found = reference.slotOn(day, slot, zone);
         if (found.at <= at || hasRung(found)) {
-          owe('snooze', found, at, asleep);
+          owe('snooze', { ...found, optional }, at, asleep);
         }
       }
       snoozes = snoozes.filter(({ at }) => at > to);
@@ -110,7 +123,7 @@ export const newReferee = (reference, world, tally) => {
     changed: movedSlot => {
       owed = owed.filter(one => reference.toRemind(one.day, one.slot).length);
       if (movedSlot) {
-        owed.forEach(ring => (ring.again = true));
+        [...owed, ...snoozes].forEach(ring => (ring.optional = true));
       }
     },
 
@@ -149,6 +162,9 @@ export const newReferee = (reference, world, tally) => {
         assert(ring, `${rung.has(key) ? 'Doubled' : 'Not due'}: ${key}`);
         if (rung.get(keyOf(ring)) === 'repeat') {
           count('excused: repeat in hours lived twice');
+        }
+        if (ring.shifted) {
+          count("excused: moved by the old zone's clock change");
         }
         if (kind !== 'repeat') {
           assert.equal(parseInt(body, 10), ring.ids.length, `Count: ${key}`);

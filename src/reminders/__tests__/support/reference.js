@@ -28,6 +28,10 @@ const instantOf = (wall, zone) => {
   return readings.find(at => wallClock(at, zone) === wall) ?? readings[0];
 };
 
+/** How far a clock change in the zone moves a wall-clock time forward. */
+export const skippedBy = (wall, zone) =>
+  wallClock(instantOf(wall, zone), zone) - wall;
+
 export const dateOf = day => new Date(day * DAY).toISOString().slice(0, 10);
 
 export const timeOf = minutes =>
@@ -72,7 +76,7 @@ export const newReference = () => {
     return {
       day,
       slot,
-      time: timeOf(minutes),
+      time: timeOf(minutes) + (isNextDay ? '+1' : ''),
       wall,
       at: instantOf(wall, zone),
     };
