@@ -2,7 +2,7 @@ import { phoneFiles } from 'react-native-blob-util';
 
 let offered = null;
 
-/** Sets the text of the file that the user will pick; null backs out. */
+/** Sets the text or bytes of the file that the user will pick; null backs out. */
 export const offerFile = text => {
   offered = text === null ? null : Buffer.from(text);
 };

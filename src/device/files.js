@@ -39,7 +39,8 @@ const readPicked = async (uri, checkSize) => {
   try {
     // Some Android providers give the picker no size.
     checkSize(Number((await fs.stat(path)).size));
-    return await fs.readFile(path, 'utf8');
+    // iOS gives nothing for a file that is not UTF-8, such as a photo.
+    return (await fs.readFile(path, 'utf8')) ?? '';
   } finally {
     await fs.unlink(path);
   }
