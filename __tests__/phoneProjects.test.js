@@ -16,6 +16,8 @@ const readXml = file => XML.parseXMLAsync(read(file));
 describe('The Android project', () => {
   const main = 'android/app/src/main';
   const kotlin = `${main}/java/${APP_ID.replaceAll('.', '/')}`;
+  const camera =
+    'node_modules/react-native-vision-camera/android/src/main/java/com/mrousavy/camera/react';
   const mainActivity = read(`${kotlin}/MainActivity.kt`);
   const mainApplication = read(`${kotlin}/MainApplication.kt`);
   const gradle = read('android/app/build.gradle');
@@ -142,10 +144,14 @@ describe('The Android project', () => {
   });
 
   it("hands over a scanned code's raw bytes", () => {
-    const events = read(
-      'node_modules/react-native-vision-camera/android/src/main/java/com/mrousavy/camera/react/CameraView+Events.kt',
-    );
+    const events = read(`${camera}/CameraView+Events.kt`);
     expect(events).toContain('code.putArray("rawBytes", rawBytes)');
+  });
+
+  it('lists the cameras only once the system has found them', () => {
+    expect(read(`${camera}/CameraDevicesManager.kt`)).toMatch(
+      /startUp\.join\(\)\s+try {\s+sendAvailableDevicesChangedEvent\(\)/,
+    );
   });
 
   it('stays light, and ships the fonts and every icon', () => {
@@ -226,6 +232,12 @@ describe('The iOS project', () => {
   it('hands the sign-in return link to Linking', () => {
     expect(info.CFBundleURLTypes[0].CFBundleURLSchemes).toEqual([APP_ID]);
     expect(appDelegate).toContain('RCTLinkingManager.application(app, open:');
+  });
+
+  it('ends an export however the share sheet is left', () => {
+    expect(read('node_modules/expo-sharing/ios/SharingModule.swift')).toContain(
+      'completionWithItemsHandler = { _, _, _, _ in',
+    );
   });
 
   it('may fetch in the background', () => {
