@@ -1,3 +1,4 @@
+import { joinOtherTabs } from '../../device/otherTabs';
 import { watchNotebooks } from '../../storage/notebook';
 import { appForegrounded } from '../slices/deviceSlice';
 import { recordsStored } from '../slices/notebookSlice';
@@ -15,9 +16,21 @@ export const startNotebookListeners = (listen, { dispatch, getState }) => {
     effect: () => dispatch(loadNotebook()),
   });
 
-  return watchNotebooks(news => {
+  const show = news => {
     if (news.owner === selectOwner(getState())) {
       dispatch(recordsStored(news));
     }
+  };
+  // Sending a change is left to the tab that made it.
+  const otherTabs = joinOtherTabs(({ records, ...news }) =>
+    show({ ...news, records: records.map(one => ({ ...one, unsent: false })) }),
+  );
+  const stopWatching = watchNotebooks(news => {
+    show(news);
+    otherTabs.tell(news);
   });
+  return () => {
+    stopWatching();
+    otherTabs.leave();
+  };
 };
