@@ -32,6 +32,8 @@ export const prescriptionsSlice = createSlice({
   selectors: {
     selectPrescriptions: state => state,
     selectPharmacies: state => state.pharmacies,
+    selectHasQueued: ({ unsent }) =>
+      unsent.some(({ status }) => status === 'queued'),
   },
 });
 
@@ -39,7 +41,7 @@ export const prescriptionsSlice = createSlice({
 export const requestsOutOfStep = createAction('prescriptions/outOfStep');
 
 export const { prescriptionsChanged } = prescriptionsSlice.actions;
-export const { selectPrescriptions, selectPharmacies } =
+export const { selectPrescriptions, selectPharmacies, selectHasQueued } =
   prescriptionsSlice.selectors;
 
 /** Unsent requests, then sent ones, each newest first. */

@@ -3,6 +3,7 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/layout';
 import { ask } from '../../../components/modals/ask';
 import { useTask } from '../../../hooks/useTask';
+import { selectHasQueued } from '../../../redux/slices/prescriptionsSlice';
 import {
   selectAccount,
   selectLapsed,
@@ -11,14 +12,17 @@ import { selectSync } from '../../../redux/slices/syncSlice';
 import { deleteAccount, signOut } from '../../../redux/thunks/account';
 import { SyncCard } from './SyncCard';
 
-const signOutQuestion = waiting => ({
+const signOutQuestion = (waiting, hasQueued) => ({
   title: 'Sign out?',
   icon: 'bell-off-outline',
-  message: `Your reminders stop on this device until you sign in again.${
-    waiting > 0
-      ? ' Changes that are not in the cloud yet are kept here, and sent then.'
-      : ''
-  }`,
+  message: [
+    'Your reminders stop on this device until you sign in again.',
+    waiting > 0 &&
+      'Changes that are not in the cloud yet are kept here, and sent then.',
+    hasQueued && 'A prescription is still queued, and waits until then too.',
+  ]
+    .filter(Boolean)
+    .join(' '),
   yes: 'Sign out',
 });
 
@@ -35,6 +39,7 @@ export const AccountActions = () => {
   const account = useSelector(selectAccount);
   const lapsed = useSelector(selectLapsed);
   const { waiting } = useSelector(selectSync);
+  const hasQueued = useSelector(selectHasQueued);
   const leave = useTask(() => dispatch(signOut()));
   const erase = useTask(() => dispatch(deleteAccount(account.id)));
   if (!account && !lapsed) {
@@ -52,7 +57,7 @@ export const AccountActions = () => {
           icon="logout"
           title="Sign out"
           busy={leave.busy}
-          onPress={after(signOutQuestion(waiting), leave)}
+          onPress={after(signOutQuestion(waiting, hasQueued), leave)}
         />
         {account && (
           <Button

@@ -3,11 +3,13 @@ import { AccountLock } from '../../../components/AccountLock';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Loading } from '../../../components/Loading';
+import { Notice } from '../../../components/Notice';
 import { Thumbnail } from '../../../components/request/Photo';
 import { RequestCard } from '../../../components/request/RequestCard';
 import { Screen } from '../../../components/Screen';
 import { useTask } from '../../../hooks/useTask';
 import {
+  selectHasQueued,
   selectPrescriptions,
   selectRequests,
 } from '../../../redux/slices/prescriptionsSlice';
@@ -29,11 +31,17 @@ export const PrescriptionsScreen = ({ navigation }) => {
   const account = useSelector(selectAccount);
   const requests = useSelector(selectRequests);
   const { fetched, problem, more } = useSelector(selectPrescriptions);
+  const hasQueued = useSelector(selectHasQueued);
   const showEarlier = useTask(() => dispatch(fetchEarlierRequests()));
 
   if (!account) {
     return (
       <Screen title="Prescriptions">
+        {hasQueued && (
+          <Notice tone="bad" title="A prescription is still queued">
+            It waits on this device until you sign in again.
+          </Notice>
+        )}
         <AccountLock title="Sign in to send prescriptions">
           {PURPOSE}
         </AccountLock>

@@ -2,14 +2,18 @@ import { useDispatch, useSelector } from 'react-redux';
 import { Notice } from '../../../components/Notice';
 import { useTask } from '../../../hooks/useTask';
 import { selectOnline } from '../../../redux/slices/deviceSlice';
-import { selectPrescriptions } from '../../../redux/slices/prescriptionsSlice';
+import {
+  selectHasQueued,
+  selectPrescriptions,
+} from '../../../redux/slices/prescriptionsSlice';
 import { bringInStep } from '../../../redux/thunks/sending';
 
 /** Says why nothing is being sent or refreshed, while that is so. */
 export const SendingProblem = () => {
   const dispatch = useDispatch();
   const online = useSelector(selectOnline);
-  const { problem, unsent } = useSelector(selectPrescriptions);
+  const { problem } = useSelector(selectPrescriptions);
+  const hasQueued = useSelector(selectHasQueued);
   const retry = useTask(() => dispatch(bringInStep()));
   if (!problem) {
     return null;
@@ -24,7 +28,7 @@ export const SendingProblem = () => {
           : []
       }
     >
-      {unsent.some(({ status }) => status === 'queued')
+      {hasQueued
         ? 'What is queued is saved on this device, and the app keeps trying.'
         : 'What is shown here may be out of date.'}
     </Notice>
