@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import {
   NUMBERED_PARTS,
   shiftJis,
+  statementOf,
 } from '../rules/__tests__/support/statements.js';
 import {
   aLine,
@@ -180,4 +181,23 @@ test('without a linked member, import says so and leads to linking', async ({
   await look(page, 'dispensing-locked');
   await button(page, 'Link your member number to import').click();
   await expect(textbox(page, 'Member number')).toBeVisible();
+});
+
+test('a supply can be corrected without being given a dose', async ({
+  page,
+  camera,
+}) => {
+  await beginAsGuest(page, '2027-02-10 07:00');
+  const rows = ['201,1,見本注射針,60,本,1,,1', '301,1,,1,調剤,9,1,,1'];
+  await camera.show(qrPicture(shiftJis(statementOf(rows))));
+  await startAdding(page, 'Scan QR');
+  await button(page, 'Save').click();
+
+  await openMedicine(page, '見本注射針');
+  await button(page, 'Edit').click();
+  await textbox(page, 'Dispensed quantity').fill('50');
+  await look(page, 'supply-edit');
+  await button(page, 'Save').click();
+  await expect(shown(page, '50 本')).toBeVisible();
+  await expect(shown(page, 'No schedule needed')).toBeVisible();
 });

@@ -77,6 +77,8 @@ export const checkIngredients = (ingredients, medicines, today) => {
   return check;
 };
 
+export const SAME_INGREDIENT = 'Same ingredient twice';
+
 export const describeShared = shared =>
   [
     ...new Set(

@@ -60,13 +60,24 @@ export const changePlan = (medicine, plan, { from, keepLater, now }) => {
 /** The medicine record with some fields changed. Saving drops the joined parts. */
 export const changeText = (medicine, fields) => ({ ...medicine, ...fields });
 
-/** `planChange` is { from, keepLater, now }, or null when the plan was left alone. */
-export const editMedicine = (medicine, entry, planChange) => {
+/**
+ * `medicine` is what the form showed, and `current` what has been stored since.
+ * `planChange` is { from, keepLater, now }, or null when the plan was left alone.
+ */
+export const editMedicine = (
+  medicine,
+  entry,
+  planChange,
+  current = medicine,
+) => {
   const { startDate, days, plan, ...text } = entry;
   const endDate = endDateOf({ startDate, days });
   const records = [];
-  if (Object.entries(text).some(([key, value]) => medicine[key] !== value)) {
-    records.push(changeText(medicine, text));
+  const changed = Object.entries(text).filter(
+    ([key, value]) => medicine[key] !== value,
+  );
+  if (changed.length > 0) {
+    records.push(changeText(current, Object.fromEntries(changed)));
   }
   if (startDate !== medicine.startDate || endDate !== medicine.endDate) {
     records.push(courseRecord(medicine.id, { startDate, endDate }));

@@ -155,7 +155,10 @@ export const readMedicineForm = (values, keptDays = null) => {
   const { errors, read, readNumber } = reader;
   const optional = (name, rule) =>
     values[name].trim() ? readNumber(name, rule, values[name]) : null;
-  const plan = readPlan(values, reader);
+  // Needles and containers have no doses, unless the patient gives them some.
+  const isUnscheduled =
+    values.isSupply && values.slots.length === 0 && !values.dose.trim();
+  const plan = isUnscheduled ? null : readPlan(values, reader);
   const quantity = optional('quantity', field.quantity);
   const quantityUnit = read(
     'quantityUnit',
@@ -170,7 +173,7 @@ export const readMedicineForm = (values, keptDays = null) => {
       ]),
     ),
     quantity,
-    quantityUnit: quantity === null ? '' : quantityUnit || plan.unit,
+    quantityUnit: quantity === null ? '' : quantityUnit || (plan?.unit ?? ''),
     startDate: read('startDate', field.date, values.startDate),
     days:
       values.days === typed(keptDays) ? keptDays : optional('days', field.days),

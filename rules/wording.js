@@ -7,6 +7,7 @@ import { withThousands } from './text.js';
 import { formatAmount } from './units.js';
 
 export const NEEDS_CONFIRMING = 'Schedule needs confirming';
+export const NEEDS_NO_SCHEDULE = 'No schedule needed';
 
 export const WEEKDAYS = [
   'Sunday',
@@ -86,7 +87,7 @@ export const describeDosage = (medicine, slots, today) => {
   if (version) {
     return describePlan(version.plan, slots);
   }
-  return medicine.isSupply ? 'No schedule needed' : NEEDS_CONFIRMING;
+  return medicine.isSupply ? NEEDS_NO_SCHEDULE : NEEDS_CONFIRMING;
 };
 
 export const capitalised = words => words[0].toUpperCase() + words.slice(1);

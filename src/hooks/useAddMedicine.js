@@ -1,34 +1,44 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { laterOf } from '../../rules/dates';
-import { runningNamed } from '../../rules/medicines';
-import { describeCourse, describeDosage } from '../../rules/wording';
+import {
+  checkIngredients,
+  describeShared,
+  SAME_INGREDIENT,
+} from '../../rules/ingredients';
+import { endDateOf } from '../../rules/medicineChanges';
 import { ask } from '../components/modals/ask';
 import { toast } from '../components/toast';
 import { selectToday } from '../redux/slices/deviceSlice';
-import { selectMedicines, selectSlots } from '../redux/slices/notebookSlice';
+import { selectMedicines } from '../redux/slices/notebookSlice';
 import { addMedicine } from '../redux/thunks/medicines';
+import { useDoubleGuard } from './useDoubleGuard';
 
-/** Gives `add(entry, origin)`, which asks before doubling a running medicine and resolves to whether it saved. */
+/** Gives `add(entry, origin)`, which asks before doubling a medicine or an ingredient and resolves to whether it saved. */
 export const useAddMedicine = () => {
   const dispatch = useDispatch();
   const medicines = useSelector(selectMedicines);
-  const slots = useSelector(selectSlots);
   const today = useSelector(selectToday);
+  const isMeant = useDoubleGuard();
+
+  const acceptsIngredients = (ingredients, startDate) => {
+    const from = laterOf(today, startDate);
+    const { shared } = checkIngredients(ingredients, medicines, from);
+    return (
+      shared.length === 0 ||
+      ask({
+        title: SAME_INGREDIENT,
+        message: describeShared(shared),
+        yes: 'Save anyway',
+        danger: true,
+      })
+    );
+  };
 
   return async (entry, origin) => {
-    const [twin] = runningNamed(
-      medicines,
-      entry.name,
-      laterOf(today, entry.startDate),
-    );
+    const medicine = { ...entry, endDate: endDateOf(entry) };
     const goAhead =
-      !twin ||
-      (await ask({
-        title: `You already take ${twin.name}`,
-        message: `It is in your record as ${describeDosage(twin, slots, today)}, ${describeCourse(twin, today)}. Adding it again shows both on Today, which could double your dose.`,
-        yes: 'Add anyway',
-        danger: true,
-      }));
+      (await acceptsIngredients(origin?.ingredients, entry.startDate)) &&
+      (await isMeant(medicine, { yes: 'Add anyway' }));
     if (goAhead) {
       await dispatch(addMedicine(entry, origin));
       toast(`${entry.name} added`);

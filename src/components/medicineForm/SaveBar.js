@@ -3,7 +3,11 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { endDateOf } from '../../../rules/medicineChanges';
 import { readMedicineForm } from '../../../rules/medicineForm';
-import { describeCourse, describePlan } from '../../../rules/wording';
+import {
+  describeCourse,
+  describePlan,
+  NEEDS_NO_SCHEDULE,
+} from '../../../rules/wording';
 import { selectToday } from '../../redux/slices/deviceSlice';
 import { Button } from '../Button';
 import { Text } from '../Text';
@@ -24,6 +28,9 @@ export const SaveBar = ({ form, slots, keptDays, task, title = 'Save' }) => {
   const entry = useTypedEntry(form, keptDays);
   const { errors } = useFormState({ control: form.control });
   const course = entry && { ...entry, endDate: endDateOf(entry) };
+  const dosage = entry?.plan
+    ? describePlan(entry.plan, slots)
+    : NEEDS_NO_SCHEDULE;
   // The last screen's toast would cover the sentence.
   useEffect(hideToast, []);
 
@@ -41,7 +48,7 @@ export const SaveBar = ({ form, slots, keptDays, task, title = 'Save' }) => {
           aria-live="polite"
         >
           {entry
-            ? `${describePlan(entry.plan, slots)}, ${describeCourse(course, today)}`
+            ? `${dosage}, ${describeCourse(course, today)}`
             : 'Give the dose and when to take it'}
         </Text>
       )}

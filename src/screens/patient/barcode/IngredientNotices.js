@@ -3,6 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import {
   checkIngredients,
   describeShared,
+  SAME_INGREDIENT,
 } from '../../../../rules/ingredients';
 import { isRunning } from '../../../../rules/medicines';
 import { countOf, listOf } from '../../../../rules/wording';
@@ -14,8 +15,6 @@ import {
   dismissLateWarning,
   readLateWarnings,
 } from '../../../redux/thunks/products';
-
-export const SAME_INGREDIENT = 'Same ingredient twice';
 
 const NAMES_SHOWN = 3;
 

@@ -1,14 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import {
-  checkIngredients,
-  describeShared,
-} from '../../../../rules/ingredients';
+import { checkIngredients } from '../../../../rules/ingredients';
 import { productFromEntry } from '../../../../rules/products';
 import { MedicineFields } from '../../../components/medicineForm/MedicineFields';
 import { SaveBar } from '../../../components/medicineForm/SaveBar';
-import { ask } from '../../../components/modals/ask';
 import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { useAddMedicine } from '../../../hooks/useAddMedicine';
@@ -21,11 +17,7 @@ import {
 } from '../../../redux/slices/notebookSlice';
 import { rememberProduct } from '../../../redux/thunks/products';
 import { DraftNotice } from '../medicines/draft';
-import {
-  IngredientsLeftOpen,
-  SAME_INGREDIENT,
-  SharedIngredients,
-} from './IngredientNotices';
+import { IngredientsLeftOpen, SharedIngredients } from './IngredientNotices';
 import { ProductCard } from './ProductCard';
 import { useProductForm } from './useProductForm';
 
@@ -46,21 +38,13 @@ export const ProductForm = ({ title, lookup }) => {
   );
 
   const save = useTask(async entry => {
-    const goAhead =
-      check.shared.length === 0 ||
-      (await ask({
-        title: SAME_INGREDIENT,
-        message: describeShared(check.shared),
-        yes: 'Save anyway',
-        danger: true,
-      }));
     const origin = {
       source: 'barcode',
       productCode: code,
       ingredients: ingredients ?? null,
       lookupPending: !isAnswered,
     };
-    if (goAhead && (await add(entry, origin))) {
+    if (await add(entry, origin)) {
       if (outcome !== 'found') {
         await dispatch(
           rememberProduct(code, { ...productFromEntry(entry), ingredients }),

@@ -5,12 +5,18 @@ import { shortDate } from '../../../../rules/dates';
 import {
   defaultChangeDate,
   editMedicine,
+  endDateOf,
   isSamePlan,
   versionsAfter,
 } from '../../../../rules/medicineChanges';
 import { entryOf, formValues } from '../../../../rules/medicineForm';
+import { Refusal } from '../../../../rules/refusal';
 import { versionOn } from '../../../../rules/schedule';
-import { describePlan, NEEDS_CONFIRMING } from '../../../../rules/wording';
+import {
+  describePlan,
+  NEEDS_CONFIRMING,
+  NEEDS_NO_SCHEDULE,
+} from '../../../../rules/wording';
 import { DateField } from '../../../components/form/DateTimeField';
 import { FormField } from '../../../components/form/FormField';
 import { Card } from '../../../components/layout';
@@ -23,6 +29,7 @@ import { Notice } from '../../../components/Notice';
 import { Screen } from '../../../components/Screen';
 import { toast } from '../../../components/toast';
 import { useDays } from '../../../hooks/useDays';
+import { useDoubleGuard } from '../../../hooks/useDoubleGuard';
 import { useLeaveGuard } from '../../../hooks/useLeaveGuard';
 import { useTask } from '../../../hooks/useTask';
 import { selectToday } from '../../../redux/slices/deviceSlice';
@@ -31,6 +38,7 @@ import {
   selectSlots,
 } from '../../../redux/slices/notebookSlice';
 import { saveRecords } from '../../../redux/thunks/notebook';
+import { DeletedMedicine } from './DeletedMedicine';
 import { DraftNotice, useDraft } from './draft';
 
 const changeHint = (from, startDate, today) => {
@@ -42,14 +50,31 @@ const changeHint = (from, startDate, today) => {
     : 'Earlier days stay as they were. For a taper, choose a later date.';
 };
 
+const NoSchedule = ({ medicine: { isSupply, usageText } }) =>
+  isSupply ? (
+    <Notice tone="muted" title={NEEDS_NO_SCHEDULE}>
+      You can leave the dose and the times empty.
+    </Notice>
+  ) : (
+    <Notice icon="calendar-question" title={NEEDS_CONFIRMING}>
+      {`${usageText}\nEnter the amount for one intake. If you are unsure, ask your pharmacist.`.trim()}
+    </Notice>
+  );
+
 const EditForm = ({ navigation, current, today, day }) => {
   const dispatch = useDispatch();
   const slots = useSelector(selectSlots);
   // Changes are measured against what the form showed, not what has synced since.
   const [medicine] = useState(current);
   const [firstFrom] = useState(() => defaultChangeDate(medicine, today, day));
+  const [offeredFrom, setOfferedFrom] = useState(firstFrom);
+  const isMeant = useDoubleGuard();
   const shown = entryOf(medicine, firstFrom);
-  const values = { ...formValues(shown), changeFrom: firstFrom };
+  const values = {
+    ...formValues(shown),
+    changeFrom: firstFrom,
+    isSupply: medicine.isSupply && !shown.plan,
+  };
   const form = useMedicineForm(values, shown.days);
   const [from, startDate] = useWatch({
     control: form.control,
@@ -72,18 +97,37 @@ const EditForm = ({ navigation, current, today, day }) => {
       no: 'Remove them',
     });
 
+  // A dose may have been taken, or midnight have passed, since the form opened.
+  const checkOfferedDate = () => {
+    const free = defaultChangeDate(current, today, day);
+    if (from === offeredFrom && free > from) {
+      setOfferedFrom(free);
+      form.setValue('changeFrom', free);
+      throw new Refusal(
+        `Not saved yet. So that no dose is doubled, the change now starts on ${shortDate(free, today)}. Press Save again.`,
+      );
+    }
+  };
+
   const save = useTask(async entry => {
     const planChanged = !isSamePlan(
       entry.plan,
       versionOn(medicine, from)?.plan,
     );
+    if (planChanged) {
+      checkOfferedDate();
+    }
+    const edited = { ...medicine, ...entry, endDate: endDateOf(entry) };
+    if (!(await isMeant(edited, { before: medicine, yes: 'Save anyway' }))) {
+      return;
+    }
     const later = planChanged ? versionsAfter(medicine, from) : [];
     const keepLater = later.length === 0 || (await askAboutLater(later));
     if (keepLater === null) {
       return;
     }
     const change = planChanged ? { from, keepLater, now: Date.now() } : null;
-    await dispatch(saveRecords(editMedicine(medicine, entry, change)));
+    await dispatch(saveRecords(editMedicine(medicine, entry, change, current)));
     toast(
       planChanged
         ? `Saved. The new schedule applies from ${shortDate(from, today)}.`
@@ -113,9 +157,7 @@ const EditForm = ({ navigation, current, today, day }) => {
           />
         </Card>
       ) : (
-        <Notice icon="calendar-question" title={NEEDS_CONFIRMING}>
-          {`${medicine.usageText}\nEnter the amount for one intake. If you are unsure, ask your pharmacist.`.trim()}
-        </Notice>
+        <NoSchedule medicine={medicine} />
       )}
       <MedicineFields
         key={draft.restored}
@@ -131,6 +173,9 @@ export const EditMedicineScreen = ({ navigation, route }) => {
   const today = useSelector(selectToday);
   const current = useSelector(state => selectMedicine(state, route.params.id));
   const { days, ...loading } = useDays(today, today);
+  if (current.deleted) {
+    return <DeletedMedicine />;
+  }
   return loading.loaded ? (
     <EditForm {...{ navigation, current, today }} day={days[today]} />
   ) : (

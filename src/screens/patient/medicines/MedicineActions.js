@@ -13,8 +13,10 @@ import { Button } from '../../../components/Button';
 import { ask } from '../../../components/modals/ask';
 import { toast } from '../../../components/toast';
 import { useDays } from '../../../hooks/useDays';
+import { useDoubleGuard } from '../../../hooks/useDoubleGuard';
 import { useTask } from '../../../hooks/useTask';
 import { saveRecords } from '../../../redux/thunks/notebook';
+import { useDispensing } from '../statement/useDispensing';
 import { StopSheet } from './StopSheet';
 
 export const MedicineActions = ({ medicine, today }) => {
@@ -24,6 +26,10 @@ export const MedicineActions = ({ medicine, today }) => {
   const [stopping, setStopping] = useState(false);
   const { id, name, endDate, hiddenOn, source, productCode, ingredients } =
     medicine;
+  const isMeant = useDoubleGuard();
+  const { data: dispensing } = useDispensing(medicine);
+  // What a pharmacy withdrew was a mistake, and a supply has no doses to repeat.
+  const canTakeAgain = endDate && !dispensing?.withdrawn && !medicine.isSupply;
 
   const takeAgain = () => {
     const free = firstUntouchedDay(medicine, today, days[today]);
@@ -38,15 +44,15 @@ export const MedicineActions = ({ medicine, today }) => {
   };
 
   const toggleHidden = useTask(async () => {
-    const sure =
-      hiddenOn ||
-      (await ask({
-        icon: 'eye-off-outline',
-        title: `Hide ${name}?`,
-        message:
-          'It leaves your list and Today, and its reminders stop. A pharmacist you share with still sees it, labelled hidden.',
-        yes: 'Hide',
-      }));
+    const sure = hiddenOn
+      ? await isMeant({ ...medicine, hiddenOn: null }, { yes: 'Show anyway' })
+      : await ask({
+          icon: 'eye-off-outline',
+          title: `Hide ${name}?`,
+          message:
+            'It leaves your list and Today, and its reminders stop. A pharmacist you share with still sees it, labelled hidden.',
+          yes: 'Hide',
+        });
     if (sure) {
       await dispatch(saveRecords([hidingRecord(id, hiddenOn ? null : today)]));
     }
@@ -70,7 +76,7 @@ export const MedicineActions = ({ medicine, today }) => {
 
   return (
     <>
-      {endDate && (
+      {canTakeAgain && (
         <Button
           kind="outline"
           icon="repeat"

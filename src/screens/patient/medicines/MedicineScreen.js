@@ -12,7 +12,6 @@ import {
 import { Badge } from '../../../components/Badge';
 import { Barcode } from '../../../components/Barcode';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { Toggle } from '../../../components/form/Toggle';
 import { Card, Fact, Row } from '../../../components/layout';
 import { MedicineName } from '../../../components/MedicineName';
@@ -26,6 +25,7 @@ import {
 } from '../../../redux/slices/notebookSlice';
 import { saveRecords } from '../../../redux/thunks/notebook';
 import { DispensedBy } from '../statement/DispensedBy';
+import { DeletedMedicine } from './DeletedMedicine';
 import { DoseHistory } from './DoseHistory';
 import { MedicineActions } from './MedicineActions';
 import { StockCard } from './StockCard';
@@ -41,11 +41,7 @@ export const MedicineScreen = ({
   const slots = useSelector(selectSlots);
   const medicine = useSelector(state => selectMedicine(state, id));
   if (medicine.deleted) {
-    return (
-      <Screen title="Medicine">
-        <EmptyState icon="delete-outline" title="This medicine was deleted" />
-      </Screen>
-    );
+    return <DeletedMedicine />;
   }
 
   const { versions, startDate } = medicine;

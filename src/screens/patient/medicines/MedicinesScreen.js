@@ -78,6 +78,13 @@ export const MedicinesScreen = () => {
         .sort(inListOrder),
     [medicines, today],
   );
+  // A medicine that was just added or taken again must not be out of sight.
+  const active = all.filter(({ standing }) => standing === 'active').length;
+  const [activeBefore, setActiveBefore] = useState(active);
+  if (active !== activeBefore) {
+    setActiveBefore(active);
+    setTab(active > activeBefore ? 'active' : tab);
+  }
   // A search looks under every tab.
   const shown = all.filter(({ name, standing }) =>
     wanted ? name.includes(wanted) : standing === tab,
