@@ -53,8 +53,8 @@ export const removedSlot = (slot, medicines, today) => {
 
 /**
  * Slots with a dose to remind of, as { date, slot, doses, at } and earliest
- * first: the recent ones, 14 days, and on until more than `most` lie ahead.
- * The search stops after a year; `unsearchedFrom` is then that instant.
+ * first: the recent ones, 14 days, and on until more than `most` lie ahead
+ * or a year is up. If a course goes on from there, `unsearchedFrom` is that instant.
  */
 export const openSlots = (view, most) => {
   const { now, zone } = view;
@@ -73,9 +73,10 @@ export const openSlots = (view, most) => {
   let ahead = 0;
   let date = first;
   const wantsMore = () =>
-    (date <= atLeastUntil || ahead <= most) &&
+    date < horizon && (date <= atLeastUntil || ahead <= most);
+  const goesOn = () =>
     reminding.medicines.some(usesFrom(date, reminding.slots));
-  for (; date < horizon && wantsMore(); date = addDays(date, 1)) {
+  for (; wantsMore() && goesOn(); date = addDays(date, 1)) {
     for (const found of openOn(date, reminding)) {
       open.push(found);
       ahead += found.at > now;
@@ -83,7 +84,7 @@ export const openSlots = (view, most) => {
   }
   return {
     open: open.sort((a, b) => a.at - b.at),
-    unsearchedFrom: wantsMore()
+    unsearchedFrom: goesOn()
       ? slotInstant(date, reminding.slots[0], zone)
       : undefined,
   };

@@ -220,6 +220,17 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 });
 
+test('on iOS, alarms set after a flight west still end by asking to open the app', async () => {
+  await begin('ios', '2027-02-10 07:00');
+  await add();
+  await waitUntil('2027-02-10 18:00');
+  travelTo('America/Los_Angeles');
+  await reopen();
+  killApp();
+  await waitUntil('2027-06-01 00:00');
+  expect(phone.rung.at(-1).title).toBe('Open the app to keep your reminders');
+});
+
 describe('on Android only', () => {
   test('with exact alarms denied, alarms are still set, and become exact once allowed', async () => {
     await begin('android', '2027-02-10 07:00', { exactAlarms: false });
