@@ -12,6 +12,8 @@ export const Text = ({
 }) => (
   <NativeText
     allowFontScaling={!kind.startsWith('fixed')}
+    // Unlike a View, a phone's Text ignores aria-live.
+    accessibilityLiveRegion={props['aria-live']}
     {...props}
     style={[
       styles.text,

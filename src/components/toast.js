@@ -1,4 +1,9 @@
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { COLUMN_WIDTH, palette, radius } from '../styles/theme';
@@ -8,6 +13,10 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 const show = (message, props) => {
+  // The library lifts a toast over the keyboard on iOS alone.
+  if (Platform.OS === 'android') {
+    Keyboard.dismiss();
+  }
   AccessibilityInfo.announceForAccessibility(message);
   Toast.show({ type: 'line', text1: message, props, visibilityTime: 7000 });
 };

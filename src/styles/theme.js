@@ -31,6 +31,8 @@ export const radius = { badge: 6, card: 12, sheet: 20, head: 30 };
 
 export const TOUCH_TARGET = 48;
 export const COLUMN_WIDTH = 560;
+// Without these, a Modal turns a sideways iPhone's screen upright.
+export const ORIENTATIONS = ['portrait', 'landscape'];
 export const SOFT_SHADOW = '0 0 6px rgba(0, 0, 0, 0.12)';
 
 // Lato has no Japanese. A browser must be told the kind of font to fall back to.

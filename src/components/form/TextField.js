@@ -23,6 +23,8 @@ export const TextField = ({
         aria-invalid={Boolean(error)}
         placeholderTextColor={palette.muted}
         autoComplete="off"
+        // The field grows instead. iOS leaves one that scrolls under the keyboard.
+        scrollEnabled={false}
         {...props}
         onChangeText={onChange}
         onFocus={() => setFocused(true)}

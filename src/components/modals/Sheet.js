@@ -8,7 +8,12 @@ import {
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLUMN_WIDTH, palette, radius } from '../../styles/theme';
+import {
+  COLUMN_WIDTH,
+  ORIENTATIONS,
+  palette,
+  radius,
+} from '../../styles/theme';
 import { IconButton } from '../Button';
 import { Column, Row } from '../layout';
 import { Heading } from '../Text';
@@ -28,6 +33,7 @@ export const Sheet = ({ title, bare = false, onClose, children }) => {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={ORIENTATIONS}
       aria-label={title}
       onRequestClose={onClose}
     >
@@ -41,6 +47,8 @@ export const Sheet = ({ title, bare = false, onClose, children }) => {
             style={StyleSheet.absoluteFill}
           />
           <BottomSheet
+            // A new question slides in afresh, so that a double tap cannot answer it.
+            key={title}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}

@@ -31,8 +31,9 @@ export const QuestionHost = () => {
 
   const { title, message, yes, no = 'Cancel', icon, danger } = question;
   const answer = value => () => {
-    setQuestion(null);
     question.resolve(value);
+    // A question that follows takes over this sheet: iOS can drop a Modal that opens as another closes.
+    setTimeout(() => setQuestion(shown => (shown === question ? null : shown)));
   };
   return (
     <Sheet bare title={title} onClose={answer(null)}>

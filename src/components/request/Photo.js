@@ -10,7 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Picture } from '../../device/Picture';
 import { useLoad } from '../../hooks/useLoad';
 import { readImage } from '../../redux/thunks/prescriptions';
-import { palette, radius } from '../../styles/theme';
+import { ORIENTATIONS, palette, radius } from '../../styles/theme';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
@@ -35,7 +35,12 @@ const Enlarged = ({ uri, label, aspectRatio, onClose }) => {
   const insets = useSafeAreaInsets();
   const width = Math.max(useWindowDimensions().width, READING_WIDTH);
   return (
-    <Modal statusBarTranslucent aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      supportedOrientations={ORIENTATIONS}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       <Row spread style={[styles.head, { marginTop: insets.top }]}>
         <Heading>{label}</Heading>
         <Button kind="outline" icon="close" title="Close" onPress={onClose} />
