@@ -111,3 +111,12 @@ test('a queued prescription is pointed out at sign-out, and when the sign-in exp
   await sendCredentials(page, patient);
   await expect(card(page, CENTRAL, 'sent')).toBeVisible();
 });
+
+test('staff whose sign-in has ended are told that their work was not saved', async ({
+  counter,
+  standIn,
+}) => {
+  standIn.clock.advance(13 * 60 * 60 * 1000);
+  await expect(counter.getByRole('alert')).toContainText('was not saved');
+  await expect(textbox(counter, 'Password')).toBeVisible();
+});

@@ -219,11 +219,11 @@ const lapse = token =>
   inTurn(async dispatch => {
     const session = await readSession();
     if (session?.token === token && session.stage === 'signedIn') {
-      const isPatient = session.profile.role === 'patient';
+      const screen = 'SignIn';
       await dispatch(
-        change(isPatient ? { ...session, stage: 'lapsed' } : null, {
-          screen: 'SignIn',
-        }),
+        session.profile.role === 'patient'
+          ? change({ ...session, stage: 'lapsed' }, { screen })
+          : change(null, { screen, params: { staffLapsed: true } }),
       );
     }
   });

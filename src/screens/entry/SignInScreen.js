@@ -9,7 +9,7 @@ import { signIn } from '../../redux/thunks/account';
 import { CredentialsForm } from './CredentialsForm';
 import { EntryFrame } from './EntryFrame';
 
-export const SignInScreen = ({ navigation }) => {
+export const SignInScreen = ({ navigation, route }) => {
   const dispatch = useDispatch();
   const { owner, email } = useSelector(selectSession);
   const lapsed = useSelector(selectLapsed);
@@ -21,6 +21,11 @@ export const SignInScreen = ({ navigation }) => {
           actions={[{ title: 'Not now', onPress: navigation.goBack }]}
         >
           Your record and reminders still work on this device.
+        </Notice>
+      )}
+      {route.params?.staffLapsed && (
+        <Notice tone="bad" title="Your sign-in has ended">
+          What you were doing was not saved. Sign in, then do it again.
         </Notice>
       )}
       <CredentialsForm
