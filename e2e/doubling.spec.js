@@ -17,6 +17,8 @@ import {
   answer,
   beginAsGuest,
   button,
+  chooseBackup,
+  download,
   fillIn,
   heading,
   openMedicine,
@@ -114,4 +116,20 @@ test('taking a box again names a shared ingredient, and then lists the new cours
   await expect(page.getByRole('dialog')).toContainText('has Acetaminophen');
   await answer(page, 'Save anyway');
   await expect(button(page, /^Sample Pain Relief.*ongoing$/)).toBeVisible();
+});
+
+test('a backup names a medicine that was typed in again, before it is restored', async ({
+  page,
+  anotherPage,
+}) => {
+  const newPhone = await anotherPage();
+  for (const phone of [page, newPhone]) {
+    await beginAsGuest(phone);
+    await addMedicine(phone, { Name: 'Aspirin', slots: ['Morning'] });
+    await openTab(phone, 'Me');
+  }
+  await chooseBackup(newPhone, await download(page, 'Export backup'));
+  await expect(newPhone.getByRole('alert')).toContainText(
+    'Will be listed twice: Aspirin',
+  );
 });

@@ -5,6 +5,7 @@ import {
   startBackup,
 } from '../../../rules/backup';
 import { addDays, daysFrom, lastDayOf, monthOf } from '../../../rules/dates';
+import { newTwinOf } from '../../../rules/doubling';
 import { historyBetween } from '../../../rules/history';
 import { CSV_HEAD, historyLines } from '../../../rules/historyCsv';
 import { LIMITS } from '../../../rules/limits';
@@ -75,6 +76,18 @@ export const exportHistory = onProgress => async (dispatch, getState) => {
   });
 };
 
+// On a new phone, people type their medicines in again before they find the backup.
+const namesDoubledBy = (changes, state) => {
+  const today = selectToday(state);
+  const ids = new Set(selectMedicines(state).map(({ id }) => id));
+  const merged = medicinesFrom([...selectRecords(state), ...changes]);
+  const medicines = merged.filter(({ id }) => ids.has(id));
+  const doubled = merged.filter(
+    one => !ids.has(one.id) && newTwinOf(one, null, { medicines, today }),
+  );
+  return [...new Set(doubled.map(({ name }) => name))];
+};
+
 /** Reads a chosen file and changes nothing. Resolves to a preview for `restoreBackup`, or null. */
 export const previewBackup = onProgress => async (dispatch, getState) => {
   const text = await chooseFile(checkBackupSize);
@@ -101,6 +114,7 @@ export const previewBackup = onProgress => async (dispatch, getState) => {
     exportedAt,
     holds: countContents(records),
     brings: countContents(changes),
+    doubled: namesDoubledBy(changes, getState()),
     changes,
   };
 };

@@ -23,7 +23,7 @@ export const RestoreSheet = ({ preview, onClose }) => {
   const dispatch = useDispatch();
   const zone = useSelector(selectZone);
   const { run, busy, progress, error } = useProgressTask();
-  const { exportedAt, holds, brings, changes } = preview;
+  const { exportedAt, holds, brings, doubled, changes } = preview;
 
   const restore = () =>
     run('Restoring', async report => {
@@ -49,6 +49,15 @@ export const RestoreSheet = ({ preview, onClose }) => {
           <Text tone="muted">
             It is merged with your record. Whatever is newer here is kept.
           </Text>
+          {doubled.length > 0 && (
+            <Notice
+              tone="bad"
+              title={`Will be listed twice: ${listOf(doubled)}`}
+            >
+              This device and the backup each have an entry. After restoring,
+              stop one of the two, so that you do not take a double dose.
+            </Notice>
+          )}
           {progress && <ProgressBar {...progress} />}
           {error && <Notice tone="bad">{error}</Notice>}
           <Button title="Restore" busy={busy} onPress={restore} />
