@@ -1,4 +1,4 @@
-// The ways, other than adding it, by which a medicine comes back to Today.
+// The ways by which a medicine comes back to Today.
 import {
   aLine,
   publish,
@@ -17,6 +17,7 @@ import {
   answer,
   beginAsGuest,
   button,
+  checkbox,
   chooseBackup,
   download,
   fillIn,
@@ -50,6 +51,27 @@ test('lengthening a course into the next one asks first', async ({ page }) => {
   await expect(page.getByRole('dialog')).toContainText('from 13 Feb');
   await answer(page, 'Save anyway');
   await expect(shown(page, 'From 10 Feb 2027, until 13 Feb')).toBeVisible();
+});
+
+test('retyping a medicine that was taken and deleted today asks first', async ({
+  page,
+}) => {
+  await beginAsGuest(page, '2027-02-10 09:00');
+  await addMedicine(page, { Name: 'Aspirin', slots: ['Morning'] });
+  await openTab(page, 'Today');
+  await button(page, 'Take all, Morning').click();
+  await openMedicine(page, 'Aspirin');
+  await button(page, 'Delete').click();
+  await answer(page, 'Delete');
+
+  await startAdding(page);
+  await fillIn(page, { Name: 'aspirin' });
+  await checkbox(page, 'Evening').click();
+  await button(page, 'Save').click();
+  await expect(heading(page, 'You took Aspirin today')).toBeVisible();
+  await answer(page, 'Cancel');
+  await fillIn(page, { 'Start date': '2027-02-11' });
+  await save(page);
 });
 
 test('showing a hidden medicine that was typed in meanwhile asks first', async ({
