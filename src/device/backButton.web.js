@@ -5,11 +5,12 @@
  */
 export const answerBackButton = navigation => {
   const isOnSpare = () => Boolean(window.history.state?.spare);
-  const keepSpare = () => {
-    if (navigation.canGoBack() && !isOnSpare()) {
+  const addSpare = () => {
+    if (!isOnSpare()) {
       window.history.pushState({ spare: true }, '');
     }
   };
+  const keepSpare = () => navigation.canGoBack() && addSpare();
   const goBack = () => {
     if (isOnSpare()) {
       return;
@@ -25,9 +26,12 @@ export const answerBackButton = navigation => {
   };
 
   window.addEventListener('popstate', goBack);
+  // A sheet opens with no change of navigation.
+  window.addEventListener('click', addSpare, true);
   const stopListening = navigation.addListener('state', keepSpare);
   return () => {
     window.removeEventListener('popstate', goBack);
+    window.removeEventListener('click', addSpare, true);
     stopListening();
   };
 };
