@@ -59,6 +59,7 @@ test("the browser's Back closes a sheet or a screen, and asks before losing inpu
   await fillIn(page, { Name: 'Aspirin' });
   await page.goBack();
   await answer(page, 'Keep editing');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.goBack();
   await answer(page, 'Discard');
   await expect(heading(page, 'Medicines')).toBeVisible();
