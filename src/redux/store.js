@@ -31,6 +31,8 @@ const reducer = (before, action) => {
 export const createStore = (...middleware) =>
   configureStore({
     reducer,
+    // A browser extension must not be handed the record.
+    devTools: false,
     middleware: defaults =>
       // These development checks walk all loaded history on every action.
       defaults({ immutableCheck: false, serializableCheck: false }).prepend(
