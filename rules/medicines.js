@@ -30,7 +30,8 @@ export const medicinesFrom = records => {
       medicine.endDate = record.endDate;
       medicine.stoppedOn = record.stoppedOn;
     } else if (record.kind === 'version' && record.plan) {
-      medicine.versions = [...medicine.versions, record].sort(byFrom);
+      medicine.versions.push(record);
+      medicine.versions.sort(byFrom);
     } else if (record.kind === 'pack') {
       medicine.packs.push(record);
     } else if (record.kind === 'hiding') {

@@ -85,10 +85,13 @@ export const groupIn = (page, group) => {
   return records;
 };
 
-export const recordsIn = page =>
-  page.head.groups.flatMap(group =>
-    rowsOf(page, group).map(row => fromRow(row, group)),
-  );
+export const recordsIn = page => {
+  const records = [];
+  for (const group of page.head.groups) {
+    rowsOf(page, group).forEach(row => records.push(fromRow(row, group)));
+  }
+  return records;
+};
 
 const addRow = (totals, row, sign) => {
   if (row[1] === 'taken') {
@@ -99,8 +102,8 @@ const addRow = (totals, row, sign) => {
 
 /** Adds taken totals to `totals`, or with a sign of -1 takes them off. */
 export const addTaken = (totals, taken, sign = 1) => {
-  for (const [key, parts] of Object.entries(taken)) {
-    totals[key] = (totals[key] ?? 0) + sign * parts;
+  for (const key in taken) {
+    totals[key] = (totals[key] ?? 0) + sign * taken[key];
   }
 };
 
