@@ -1,4 +1,4 @@
-import { rateLimit } from 'express-rate-limit';
+import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { MINUTE } from '../../rules/dates.js';
 import { digestOf } from '../secrets.js';
 import { HttpError } from './errors.js';
@@ -10,6 +10,8 @@ export const addressLimit = limit =>
     windowMs: MINUTE,
     legacyHeaders: false,
     validate: false,
+    // The library's own works the address out twice.
+    keyGenerator: req => ipKeyGenerator(req.ip),
     handler: (req, res, next) => {
       const message = 'Too many requests. Wait a minute, then try again.';
       next(
