@@ -4,7 +4,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { Row } from './layout';
 
-export const SearchBox = ({ label, value, onChange }) => (
+export const SearchBox = ({ label, value, onChange, onFocus }) => (
   <Row gap={4} style={styles.box}>
     <Icon name="magnify" tone="muted" />
     <TextInput
@@ -16,6 +16,7 @@ export const SearchBox = ({ label, value, onChange }) => (
       enterKeyHint="search"
       value={value}
       onChangeText={onChange}
+      onFocus={onFocus}
       style={styles.words}
     />
     {value !== '' && (

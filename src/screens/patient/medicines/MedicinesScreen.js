@@ -65,6 +65,8 @@ export const MedicinesScreen = () => {
     loadAllMedicines,
     hasAll || (tab === 'active' && !wanted),
   );
+  // Older medicines load while the keyboard rises. If that fails, the search tries again and says so.
+  const readAhead = () => dispatch(loadAllMedicines()).catch(() => {});
   const all = useMemo(
     () =>
       medicines
@@ -137,7 +139,12 @@ export const MedicinesScreen = () => {
           ),
         }}
       >
-        <SearchBox label="Search by name" value={search} onChange={setSearch} />
+        <SearchBox
+          label="Search by name"
+          value={search}
+          onChange={setSearch}
+          onFocus={readAhead}
+        />
       </Screen>
       {adding && <AddMedicineSheet onClose={() => setAdding(false)} />}
     </>
