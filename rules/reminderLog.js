@@ -53,10 +53,10 @@ const newlyRung = (log, { pending, shown }, view) => {
     );
   }
   // One that vanished early without showing was lost, not rung.
-  const showing = new Set(shown.map(ringKey));
-  return gone.filter(
-    ({ key, at }) => at <= now + (showing.has(key) ? CLOCK_SLIP : 0),
-  );
+  const heard = shown
+    .filter(({ at, shownAt = at }) => Math.min(at, shownAt) <= now + CLOCK_SLIP)
+    .map(ringKey);
+  return gone.filter(({ key, at }) => at <= now || heard.includes(key));
 };
 
 /** The log brought up to now, given what the phone holds as { pending, shown }. */

@@ -66,6 +66,8 @@ const validated = notification => ({
   ios: validateIos(notification.ios),
 });
 
+const shownAt = new WeakMap();
+
 const show = notification => {
   const { id, android, ios } = notification;
   const channel = phone.channels.get(android.channelId);
@@ -76,6 +78,7 @@ const show = notification => {
         channel.importance >= AndroidImportance.DEFAULT &&
         !(android.onlyAlertOnce && phone.displayed.has(id));
     phone.displayed.set(id, notification);
+    shownAt.set(notification, isIos() ? Date.now() : String(Date.now()));
     if (sounds) {
       phone.rung.push({ ...notification, rangAt: Date.now() });
     }
@@ -239,7 +242,11 @@ const native = {
   },
   getTriggerNotifications: () => [...phone.pending.values()],
   getDisplayedNotifications: () =>
-    [...phone.displayed].map(([id, notification]) => ({ id, notification })),
+    [...phone.displayed].map(([id, notification]) => ({
+      id,
+      notification,
+      date: shownAt.get(notification),
+    })),
   cancelTriggerNotifications: ids =>
     ids.forEach(id => phone.pending.delete(id)),
   cancelDisplayedNotifications: ids =>

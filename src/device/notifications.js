@@ -40,7 +40,7 @@ const asText = words =>
 const buttonsOf = kind =>
   (BUTTONS[kind] ?? []).map(id => ({ id, title: BUTTON_TITLES[id] }));
 
-const payloadOf = (reminder, { quiet = false } = {}) => {
+const payloadOf = ({ shownAt, ...reminder }, { quiet = false } = {}) => {
   const { id, kind, at } = reminder;
   const isNews = kind === 'news';
   const body = asText(reminder.body);
@@ -78,9 +78,12 @@ const payloadOf = (reminder, { quiet = false } = {}) => {
 // Android also lists the summary that it makes for a group, which has no data.
 const remindersIn = entries =>
   entries
-    .map(({ notification }) => notification?.data)
-    .filter(data => data?.kind)
-    .map(data => ({ ...data, at: Number(data.at) }));
+    .filter(({ notification }) => notification?.data?.kind)
+    .map(({ notification: { data }, date }) => ({
+      ...data,
+      at: Number(data.at),
+      ...(date && { shownAt: Number(date) }),
+    }));
 
 /** Registers Android's channel and iOS's buttons. Both outlast the app's process. */
 export const prepareReminders = async () => {
@@ -93,6 +96,7 @@ export const prepareReminders = async () => {
 export const listPending = async () =>
   remindersIn(await notifee.getTriggerNotifications());
 
+/** Each also has its `shownAt`, which abroad on iOS can be before its `at`. */
 export const listShown = async () =>
   remindersIn(await notifee.getDisplayedNotifications());
 

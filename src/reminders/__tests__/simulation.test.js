@@ -10,16 +10,21 @@ test(
   'over 60 random days no alarm is missed, doubled or for the wrong day, and none ends silently',
   async () => {
     const tally = {};
-    await fc.assert(
-      fc.asyncProperty(life, one => simulate(one, tally)),
-      { numRuns, seed: Number(SEED), endOnFailure: true },
-    );
-
-    for (const kind of ['alarm', 'repeat', 'snooze', 'followUp', 'ending']) {
-      expect(tally[`rung: ${kind}`]).toBeGreaterThan(0);
+    const failures = [];
+    const lives = fc.sample(life, { numRuns, seed: Number(SEED) });
+    // One failure does not end a long run, so that all of them are counted.
+    for (const [n, one] of lives.entries()) {
+      await simulate(one, tally).catch(({ message }) =>
+        failures.push(`Run ${n}, ${one.phone}: ${message}`),
+      );
     }
     if (RUNS) {
       process.stdout.write(`${JSON.stringify(tally, null, 2)}\n`);
+    }
+
+    expect(failures).toEqual([]);
+    for (const kind of ['alarm', 'repeat', 'snooze', 'followUp', 'ending']) {
+      expect(tally[`rung: ${kind}`]).toBeGreaterThan(0);
     }
   },
   numRuns * 10000,

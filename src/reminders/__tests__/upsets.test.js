@@ -220,6 +220,19 @@ describe.each(['ios', 'android'])('on %s', os => {
   });
 });
 
+test('on iOS, an alarm that rang on a trip that the app never saw does not ring again at home', async () => {
+  await begin('ios', '2027-02-10 07:00', { zone: 'America/Los_Angeles' });
+  await add();
+  killApp();
+  travelTo('Asia/Tokyo');
+  await waitUntil('2027-02-14 18:00');
+  travelTo('America/Los_Angeles');
+  await reopen();
+  phone.rung = [];
+  await waitUntil('2027-02-15 09:00');
+  expect(ringTimes()).toEqual(['02-15 08:00']);
+});
+
 test('on iOS, alarms set after a flight west still end by asking to open the app', async () => {
   await begin('ios', '2027-02-10 07:00');
   await add();
