@@ -31,12 +31,20 @@ export const ringsOf = (reminders, { followsWallClock }) =>
     .filter(({ kind }) => kind === 'alarm' || kind === 'followUp')
     .map(reminder => ({ key: ringKey(reminder), at: reminder.at }));
 
-export const withSnooze = (log, snooze) => ({
-  ...log,
-  snoozes: log.snoozes
-    .filter(({ date, slot }) => date !== snooze.date || slot !== snooze.slot)
-    .concat(snooze),
-});
+/** The log once a reminder is snoozed until the instant `at`. */
+export const withSnooze = (log, reminder, { at, now }) => {
+  const { date, slot } = reminder;
+  // A repeat stays pending, so only its snooze shows that it rang.
+  const hasRung = reminder.kind === 'repeat' && reminder.at <= now;
+  const key = ringKey({ ...reminder, kind: 'alarm' });
+  return {
+    ...log,
+    snoozes: log.snoozes
+      .filter(other => other.date !== date || other.slot !== slot)
+      .concat({ date, slot, at }),
+    rung: hasRung ? [...log.rung, { key, at: now }] : log.rung,
+  };
+};
 
 /** Whether the wall clock reads differently from the zone of the last plan. */
 export const hasMoved = (log, { now, zone }) =>

@@ -45,7 +45,7 @@ const markAs = status => async reminder => {
 };
 
 const snooze = async reminder => {
-  const { owner, date, slot } = reminder;
+  const { owner, date } = reminder;
   // Ringing for a dose of days ago could lead to taking it on top of today's.
   if (date < addDays(today(), -1)) {
     await Promise.all([tell('tooOld'), reconcile()]);
@@ -54,7 +54,7 @@ const snooze = async reminder => {
   const { error } = await reconcileWith((log, { now, preferences }) => {
     // iOS drops milliseconds, and would ring just before the snooze was due.
     const at = now - (now % 1000) + preferences.snoozeMin * MINUTE;
-    return log.owner === owner ? withSnooze(log, { date, slot, at }) : log;
+    return log.owner === owner ? withSnooze(log, reminder, { at, now }) : log;
   });
   if (error) {
     await tell('notSnoozed', reminder);

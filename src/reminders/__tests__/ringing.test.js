@@ -27,6 +27,7 @@ import {
   storedMarks,
   tapDose,
   timesADay,
+  travelTo,
   waitUntil,
 } from './support/alarms';
 
@@ -268,6 +269,41 @@ describe('within the 64 requests of iOS', () => {
     killApp();
     await waitUntil('2027-02-20 07:00');
     expect(ringTimes()).toHaveLength(10 * 8);
+  });
+
+  describe('a repeat that is snoozed while its slot is ahead', () => {
+    const repeatAt = async time => {
+      await add({ slots: await timesADay(8) });
+      killApp();
+      await waitUntil(time);
+      return phone.rung.at(-1).id;
+    };
+
+    const morningsAfterSnoozing = async (id, until) => {
+      phone.rung = [];
+      await phone.press(id, 'Snooze');
+      await waitUntil(until);
+      phone.rung = phone.rung.filter(({ data }) => data.slot === 'morning');
+      return ringTimes();
+    };
+
+    test('rings once more after a flight west, as a dated alarm does', async () => {
+      const id = await repeatAt('2027-02-13 08:00');
+      await waitUntil('2027-02-13 18:30');
+      travelTo('America/Los_Angeles');
+      expect(await morningsAfterSnoozing(id, '2027-02-14 09:00')).toEqual([
+        '02-13 01:40',
+        '02-14 08:00',
+      ]);
+    });
+
+    test("does not take the place of tomorrow's alarm when it is six days old", async () => {
+      const id = await repeatAt('2027-02-14 08:00');
+      await waitUntil('2027-02-20 09:00');
+      expect(await morningsAfterSnoozing(id, '2027-02-21 09:00')).toEqual([
+        '02-21 08:00',
+      ]);
+    });
   });
 
   test("snoozing a repeat in its second week gives a dated reminder for that week's dose", async () => {
