@@ -8,9 +8,9 @@ import {
   selectTaken,
 } from '../src/redux/slices/notebookSlice';
 import { cycleDose, takeDoses, undoMarks } from '../src/redux/thunks/doses';
-import { addStock } from '../src/redux/thunks/medicines';
+import { addMedicine, addStock } from '../src/redux/thunks/medicines';
 import { loadAllMedicines } from '../src/redux/thunks/notebook';
-import { settle } from './support/phone';
+import { entryFrom, settle } from './support/phone';
 import { openAt } from './support/record';
 
 jest.useFakeTimers();
@@ -185,16 +185,17 @@ test('a course reopened long after it ended has the stock that it ended with', a
   expect([app.stock(id), app.stock(other)]).toEqual([7, 17]);
 });
 
+const low = today => {
+  const state = app.getState();
+  return runningLow(selectMedicines(state), selectTaken(state), {
+    today,
+    days: selectDays(state),
+  }).map(({ medicine, stock }) => [medicine.name, stock.amount]);
+};
+
 test("a long-term medicine runs low with three days' stock, and a short course never does", async () => {
   await app.add({ name: 'Long', quantity: '5' });
   await app.add({ name: 'Short', quantity: '5', days: '5' });
-  const low = today => {
-    const state = app.getState();
-    return runningLow(selectMedicines(state), selectTaken(state), {
-      today,
-      days: selectDays(state),
-    }).map(({ medicine, stock }) => [medicine.name, stock.amount]);
-  };
   await takeMornings('2027-02-01', '2027-02-01');
   expect(low('2027-02-01')).toEqual([]);
 
@@ -202,6 +203,17 @@ test("a long-term medicine runs low with three days' stock, and a short course n
   expect(low('2027-02-02')).toEqual([['Long', 3]]);
   app = await openAt('2027-02-03 07:00');
   expect(low('2027-02-03')).toEqual([['Long', 3]]);
+});
+
+test('a scanned box calls for a refill only once it has been taken for 28 days', async () => {
+  const entry = entryFrom({
+    name: 'Box',
+    startDate: '2027-02-01',
+    quantity: '2',
+  });
+  await app.dispatch(addMedicine(entry, { source: 'barcode' }));
+  expect(low('2027-02-27')).toEqual([]);
+  expect(low('2027-02-28')).toEqual([['Box', 2]]);
 });
 
 test('the 51st running medicine is refused until one is stopped', async () => {

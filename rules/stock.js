@@ -65,9 +65,14 @@ export const runOutDate = (
   return null;
 };
 
-const isLongTerm = ({ startDate, endDate, stoppedOn }) =>
-  endDate === null ||
-  (!stoppedOn && daysFrom(startDate, endDate) + 1 >= LONG_TERM_DAYS);
+const isLongTerm = ({ source, startDate, endDate, stoppedOn }, today) => {
+  // A scanned box is saved with no end, but a cold remedy is not for refilling.
+  const lastDay = endDate ?? (source === 'barcode' ? today : null);
+  return (
+    lastDay === null ||
+    (!stoppedOn && daysFrom(startDate, lastDay) + 1 >= LONG_TERM_DAYS)
+  );
+};
 
 /** Long-term medicines with three days' stock or less and no next course waiting. */
 export const runningLow = (medicines, takenTotals, { today, days }) => {
@@ -87,7 +92,9 @@ export const runningLow = (medicines, takenTotals, { today, days }) => {
   const isRenewed = ({ name, startDate }) =>
     runningNamed(medicines, name, today).some(one => one.startDate > startDate);
   return medicines
-    .filter(medicine => isRunning(medicine, today) && isLongTerm(medicine))
+    .filter(
+      medicine => isRunning(medicine, today) && isLongTerm(medicine, today),
+    )
     .map(medicine => ({
       medicine,
       stock: remainingStock(medicine, takenTotals, today),
