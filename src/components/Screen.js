@@ -62,18 +62,16 @@ export const Screen = ({
       ]}
     >
       <View style={[styles.head, { paddingTop: insets.top }]}>
-        <Row
-          spread
-          gap={4}
-          style={[styles.titleRow, !isTab && styles.withBack]}
-        >
+        <Row spread gap={4} style={styles.titleRow}>
           <Row gap={0}>
             {!isTab && (
-              <IconButton
-                icon="arrow-left"
-                label="Back"
-                onPress={navigation.goBack}
-              />
+              <View style={styles.back}>
+                <IconButton
+                  icon="arrow-left"
+                  label="Back"
+                  onPress={navigation.goBack}
+                />
+              </View>
             )}
             <Text kind="title" role="heading" aria-level={1}>
               {title}
@@ -121,7 +119,7 @@ const styles = StyleSheet.create({
     paddingRight: 12,
     paddingVertical: 8,
   },
-  withBack: { paddingLeft: 4 },
+  back: { marginLeft: -12 },
   body: { padding: 16, gap: 12 },
   foot: {
     paddingHorizontal: 16,

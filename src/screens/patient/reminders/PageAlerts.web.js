@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { BUTTON_TITLES, BUTTONS } from '../../../../rules/reminderWording';
 import { Button, IconButton } from '../../../components/Button';
-import { RoundIcon } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { Card, Column, Row } from '../../../components/layout';
 import { Text } from '../../../components/Text';
 import { pageAlerts } from '../../../device/notifications';
@@ -12,8 +12,8 @@ const TITLES = { ...BUTTON_TITLES, tap: 'Open' };
 
 const PageAlert = ({ reminder }) => (
   <Card role="alert" aria-label={reminder.title} style={styles.alert}>
-    <Row>
-      <RoundIcon name="bell-ring-outline" size={44} />
+    <Row gap={6}>
+      <Icon name="bell-ring-outline" tone="accent" />
       <Column grow>
         <Text kind="heading">{reminder.title}</Text>
       </Column>
