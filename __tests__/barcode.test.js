@@ -85,7 +85,7 @@ test('what is not a valid EAN-13 is named without a buzz, and scanning goes on t
   await phoneCamera.show([fromAndroid('ean-13', PAIN_RELIEF)]);
   await text('Found');
   await press('Save');
-  expect(await text('Sample Pain Relief Tablets added')).toBeOnTheScreen();
+  expect(await text('Added Sample Pain Relief Tablets')).toBeOnTheScreen();
 });
 
 test('the camera and its torch go off when the app is left', async () => {

@@ -55,7 +55,7 @@ test('a dose taken while it is being moved to the evening is not due again tonig
   await checkbox(page, 'Morning').click();
   await checkbox(page, 'Evening').click();
   await button(other, 'Aspirin, 1 tablet, Morning, unmarked').click();
-  await expect(shown(other, 'Aspirin: taken')).toBeVisible();
+  await expect(shown(other, 'Taken: Aspirin')).toBeVisible();
 
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('now starts on 11 Feb');

@@ -38,6 +38,24 @@ test("a dose on tomorrow's page asks first", async ({ page }) => {
   await expect(dose(page, 'Morning', 'unmarked')).toBeVisible();
 });
 
+test("a dose's Undo does not follow the patient to another screen", async ({
+  page,
+}) => {
+  // Sooner than the toast would go by itself.
+  const isGone = () =>
+    expect(button(page, 'Undo')).toBeHidden({ timeout: 3000 });
+  await dose(page, 'Morning', 'unmarked').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await openTab(page, 'Me');
+  await isGone();
+
+  await openTab(page, 'Today');
+  await dose(page, 'Morning', 'taken').click();
+  await expect(button(page, 'Undo')).toBeVisible();
+  await button(page, 'Reminders').click();
+  await isGone();
+});
+
 test('a note stays on its own day when the date changes at once', async ({
   page,
 }) => {
@@ -98,6 +116,8 @@ test('as-needed intakes are counted over the last 24 hours', async ({
   await expect(
     shown(page, /Last taken 1 Feb at 21:0\d\s1 time in/),
   ).toBeVisible();
+  await textbox(page, 'Condition note').scrollIntoViewIfNeeded();
+  await look(page, 'today-as-needed');
 });
 
 test('the calendar reaches any day back, and 14 days ahead', async ({

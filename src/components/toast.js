@@ -12,7 +12,10 @@ import { Row } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
+let isFailure = false;
+
 const show = (message, props) => {
+  isFailure = Boolean(props.failed);
   // The library lifts a toast over the keyboard on iOS alone.
   if (Platform.OS === 'android') {
     Keyboard.dismiss();
@@ -23,11 +26,14 @@ const show = (message, props) => {
 
 export const toastError = error => show(explain(error), { failed: true });
 
-/** `undo`, when given, is an async function offered beside the message. */
+/** Put a name last, as a long one is cut short. `undo`, when given, is an async function offered beside the message. */
 export const toast = (message, undo) => show(message, { undo });
 
-export const hideToast = () => {
-  Toast.hide();
+/** On another screen, a confirmation or its Undo would seem to be about that one. A failure stays. */
+export const hideConfirmation = () => {
+  if (!isFailure) {
+    Toast.hide();
+  }
 };
 
 const ToastLine = ({ isVisible, text1, props: { failed, undo } }) =>
@@ -38,7 +44,7 @@ const ToastLine = ({ isVisible, text1, props: { failed, undo } }) =>
     >
       <Text
         tone="inverse"
-        numberOfLines={failed ? undefined : 3}
+        numberOfLines={failed ? undefined : 6}
         style={styles.message}
       >
         {text1}
@@ -46,7 +52,7 @@ const ToastLine = ({ isVisible, text1, props: { failed, undo } }) =>
       <Tappable
         style={styles.button}
         onPress={() => {
-          hideToast();
+          Toast.hide();
           undo?.().catch(toastError);
         }}
       >

@@ -41,7 +41,7 @@ export const useAddMedicine = () => {
       (await isMeant(medicine, { yes: 'Add anyway' }));
     if (goAhead) {
       await dispatch(addMedicine(entry, origin));
-      toast(`${entry.name} added`);
+      toast(`Added ${entry.name}`);
     }
     return Boolean(goAhead);
   };

@@ -3,9 +3,10 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { hideConfirmation } from '../components/toast';
 import { answerBackButton } from '../device/backButton';
 import { landingChanged, selectSession } from '../redux/slices/sessionSlice';
 import { frontOnly } from './frontOnly';
@@ -30,11 +31,21 @@ export const Navigator = ({ routes }) => {
 
   useEffect(() => answerBackButton(navigator), [navigator]);
 
+  // Going back keeps the toast, as that is how a form says that it saved.
+  const depth = useRef(0);
+  const onStateChange = ({ index }) => {
+    if (index > depth.current) {
+      hideConfirmation();
+    }
+    depth.current = index;
+  };
+
   return (
     <NavigationContainer
       ref={navigator}
       initialState={landing?.navigationState}
       documentTitle={{ enabled: false }}
+      onStateChange={onStateChange}
       onReady={() => setReady(true)}
     >
       <Stack.Navigator

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
+import { hideConfirmation } from '../components/toast';
 import { palette, SOFT_SHADOW } from '../styles/theme';
 
 export const TabBar = ({ state, descriptors, navigation, insets }) => (
@@ -16,7 +17,10 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
           role="tab"
           label={title}
           aria-selected={active}
-          onPress={() => navigation.navigate(route.name)}
+          onPress={() => {
+            hideConfirmation();
+            navigation.navigate(route.name);
+          }}
           style={styles.tab}
         >
           {active && <View style={styles.marker} />}

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { endDateOf } from '../../../rules/medicineChanges';
@@ -11,7 +10,6 @@ import {
 import { selectToday } from '../../redux/slices/deviceSlice';
 import { Button } from '../Button';
 import { Text } from '../Text';
-import { hideToast } from '../toast';
 
 /** The entry as typed so far, or null while its schedule cannot be read. */
 const useTypedEntry = (form, keptDays) => {
@@ -31,8 +29,6 @@ export const SaveBar = ({ form, slots, keptDays, task, title = 'Save' }) => {
   const dosage = entry?.plan
     ? describePlan(entry.plan, slots)
     : NEEDS_NO_SCHEDULE;
-  // The last screen's toast would cover the sentence.
-  useEffect(hideToast, []);
 
   return (
     <>

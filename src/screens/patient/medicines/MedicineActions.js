@@ -69,7 +69,7 @@ export const MedicineActions = ({ medicine, today }) => {
     });
     if (sure) {
       await dispatch(saveRecords([deleteMedicine(medicine, today)]));
-      toast(`${name} deleted`);
+      toast(`Deleted ${name}`);
       navigation.goBack();
     }
   });

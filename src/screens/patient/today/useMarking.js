@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useDispatch } from 'react-redux';
 import { formatDate, localDate } from '../../../../rules/dates';
 import { isTooEarly } from '../../../../rules/dayPlan';
-import { countOf } from '../../../../rules/wording';
+import { capitalised, countOf } from '../../../../rules/wording';
 import { ask } from '../../../components/modals/ask';
 import { toast, toastError } from '../../../components/toast';
 import {
@@ -40,7 +40,8 @@ const waysToMark = (dispatch, view) => {
       if (dose.status !== 'unmarked' || (await isMeant(dose.date, slot))) {
         await mark(
           cycleDose(dose),
-          ([{ after }]) => `${dose.medicine.name}: ${after.status}`,
+          ([{ after }]) =>
+            `${capitalised(after.status)}: ${dose.medicine.name}`,
         );
       }
     },
@@ -53,9 +54,9 @@ const waysToMark = (dispatch, view) => {
       }
     },
     log: (offer, medicine) =>
-      mark(logIntake(offer), () => `${medicine.name}: taken`),
+      mark(logIntake(offer), () => `Taken: ${medicine.name}`),
     remove: (intake, medicine) =>
-      mark(unmarkDose(intake), () => `${medicine.name}: intake removed`),
+      mark(unmarkDose(intake), () => `Intake removed: ${medicine.name}`),
   };
 };
 
