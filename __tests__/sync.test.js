@@ -12,6 +12,7 @@ import {
 import { selectAllergies } from '../src/redux/slices/notebookSlice';
 import { selectSync } from '../src/redux/slices/syncSlice';
 import { addDisplacedText } from '../src/redux/thunks/afterMerging';
+import { setDamageAside } from '../src/redux/thunks/damage';
 import { cycleDose } from '../src/redux/thunks/doses';
 import { saveRecords } from '../src/redux/thunks/notebook';
 import { syncNow } from '../src/redux/thunks/sync';
@@ -58,6 +59,20 @@ test('every kind of record reaches the cloud by itself after a change', async ()
   await cloudReaches(EVERY_KIND.length);
   await synced(store);
   expect(await onDevice(patient.id)).toEqual(await inCloud(patient));
+});
+
+test('whatever is set aside as damaged comes back from the cloud', async () => {
+  await save(...EVERY_KIND);
+  await store.dispatch(syncNow());
+  const before = await onDevice(patient.id);
+  [...phoneStorage.values.keys()]
+    .filter(key => key.includes('/pages/'))
+    .forEach(key => phoneStorage.values.set(key, 'damaged'));
+
+  await store.dispatch(setDamageAside());
+  await eventually(async () =>
+    expect(await onDevice(patient.id)).toEqual(before),
+  );
 });
 
 test('changes made offline are counted, and go on reconnecting', async () => {

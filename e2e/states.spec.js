@@ -6,6 +6,7 @@ import { expect, test } from './support/fixtures.js';
 import { look } from './support/look.js';
 import {
   addMedicine,
+  answer,
   beginAsGuest,
   button,
   openTab,
@@ -53,7 +54,7 @@ test('Welcome offers both ways in, and sign-in leads back to it', async ({
   await look(page, 'welcome');
 });
 
-test('a record that cannot be read is not shown as empty, and Retry opens it whole', async ({
+test('a record that cannot be read is not shown as empty, and has two ways on', async ({
   page,
 }) => {
   const february = 'notebook/guest/pages/month/2027-02';
@@ -71,6 +72,17 @@ test('a record that cannot be read is not shown as empty, and Retry opens it who
 
   expect(await swapStored(page, february, whole)).toBe('{"form');
   await button(page, 'Retry').click();
+  await expect(taken).toBeVisible();
+
+  await swapStored(page, february, '{"form');
+  await page.reload();
+  await button(page, 'Go on without it').click();
+  await expect(
+    shown(page, 'the marks and notes of February 2027'),
+  ).toBeVisible();
+  await look(page, 'unreadable-question');
+  await answer(page, 'Set aside');
+  await button(page, 'Take all, Morning').click();
   await expect(taken).toBeVisible();
 });
 

@@ -1,14 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 import { palette, radius } from '../styles/theme';
+import { Failure } from './Failure';
 import { Card, Column } from './layout';
-import { Notice } from './Notice';
 
 /** Stands in for content that is not here: skeleton rows, or the error with Retry. */
 export const Loading = ({ error, retry, rows = 3 }) =>
   error ? (
-    <Notice tone="bad" actions={[{ title: 'Retry', onPress: retry }]}>
-      {error}
-    </Notice>
+    <Failure error={error} retry={retry} />
   ) : (
     <Column role="progressbar" aria-label="Loading">
       {Array.from({ length: rows }, (_, row) => (

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useDispatch, useSelector } from 'react-redux';
 import { Loading } from '../components/Loading';
@@ -70,7 +70,9 @@ const sideOf = session => {
 
 const Waiting = props => (
   <SafeAreaView style={styles.waiting}>
-    <Loading {...props} />
+    <ScrollView>
+      <Loading {...props} />
+    </ScrollView>
   </SafeAreaView>
 );
 
@@ -85,17 +87,16 @@ export const RootNavigator = () => {
   if (!restored) {
     return <Waiting error={error} retry={() => dispatch(restoreSession())} />;
   }
-  if (owner && !loaded) {
-    return (
-      <Waiting error={notebookError} retry={() => dispatch(loadNotebook())} />
-    );
-  }
 
   // The key drops every screen, question and toast when the person changes.
   return (
     <Fragment key={owner ?? account?.id}>
       <PageAlerts />
-      <Navigator routes={ROUTES[sideOf(session)]} />
+      {owner && !loaded ? (
+        <Waiting error={notebookError} retry={() => dispatch(loadNotebook())} />
+      ) : (
+        <Navigator routes={ROUTES[sideOf(session)]} />
+      )}
       <QuestionHost />
       <ToastHost />
     </Fragment>

@@ -16,7 +16,7 @@ export const keepApart = owner =>
   openNotebook(owner).local.update(KEPT_APART, () => true);
 
 const copyLocalValues = async (guest, notebook) => {
-  const prefix = `${openShelf(GUEST).root}local/`;
+  const prefix = openShelf(GUEST).localRoot;
   for (const key of await keysUnder(prefix)) {
     const name = key.slice(prefix.length);
     const value = await guest.local.read(name);

@@ -194,7 +194,7 @@ export const openNotebook = owner => {
     rewrite,
     readUnsent,
     /** Values that stay on this device, and go when the notebook is wiped. */
-    local: smallValues(`${shelf.root}local/`),
+    local: smallValues(shelf.localRoot),
     wipe: () => exclusively(shelf.clear),
   };
 };

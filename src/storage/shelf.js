@@ -141,6 +141,9 @@ export const openShelf = owner => {
 
   return {
     root,
+    localRoot: `${root}local/`,
+    indexKey,
+    pageKey,
     pageNames,
     readPages,
     writePage: (name, page) => write(pageKey(name), page),

@@ -1,7 +1,7 @@
 // What a notebook keeps about syncing, and how a reply is written into it.
 import { afterPull, afterPush, versionOf } from '../../rules/sync';
 
-const PLACE = 'sync';
+export const PLACE = 'sync';
 const DISPLACED = 'displacedText';
 const JOINED = 'joinedMedicines';
 

@@ -1,6 +1,7 @@
 // A stored value is JSON Lines: a head that carries the format version, then
 // any lines that are parsed only when wanted. Nothing that fails to read is ever
 // taken for empty: the caller gets an error, and so never writes over it.
+import { DAMAGED } from '../../rules/damage';
 import { Refusal } from '../../rules/refusal';
 import {
   allKeys,
@@ -30,16 +31,11 @@ const writing = promise =>
     'That could not be saved. Check that this device has free space, then try again.',
   );
 
-const damaged = () =>
-  new DamagedValue(
-    'Part of your record on this device is damaged. It has been left as it is.',
-  );
-
 export const parseLine = line => {
   try {
     return JSON.parse(line);
   } catch {
-    throw damaged();
+    throw new DamagedValue(DAMAGED);
   }
 };
 
@@ -52,7 +48,7 @@ const parse = (text, isWhole) => {
     );
   }
   if (head?.format !== FORMAT || !isWhole(head, lines)) {
-    throw damaged();
+    throw new DamagedValue(DAMAGED);
   }
   return { head, lines };
 };
@@ -81,3 +77,10 @@ export const keysUnder = async prefix =>
   (await reading(allKeys())).filter(key => key.startsWith(prefix));
 
 export const remove = keys => writing(removeValues(keys));
+
+/** Gives a value another key, without parsing it. */
+export const move = async (from, to) => {
+  const [text] = await reading(readValues([from]));
+  await writing(writeValue(to, text));
+  await remove([from]);
+};

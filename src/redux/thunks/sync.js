@@ -138,13 +138,14 @@ const sync = notebook => async dispatch => {
 
 const turnsByStore = new WeakMap();
 
-/** Sends and fetches every change, after any sync that is under way. Rejects if it cannot. */
-export const syncNow = () => (dispatch, getState) => {
+/** Runs `work` after any sync that is under way, and before the next. */
+export const inSyncTurn = work => (dispatch, getState) => {
   if (!turnsByStore.has(getState)) {
     turnsByStore.set(getState, new Mutex());
   }
-  const notebook = notebookOf(getState());
-  return turnsByStore
-    .get(getState)
-    .runExclusive(() => dispatch(sync(notebook)));
+  return turnsByStore.get(getState).runExclusive(() => dispatch(work));
 };
+
+/** Sends and fetches every change. Rejects if it cannot. */
+export const syncNow = () => (dispatch, getState) =>
+  dispatch(inSyncTurn(sync(notebookOf(getState()))));

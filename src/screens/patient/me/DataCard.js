@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { Failure } from '../../../components/Failure';
 import { Card } from '../../../components/layout';
 import { ListRow } from '../../../components/ListRow';
-import { Notice } from '../../../components/Notice';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { selectAccount } from '../../../redux/slices/sessionSlice';
@@ -36,7 +36,7 @@ export const DataCard = () => {
         </Text>
       )}
       {progress && <ProgressBar {...progress} />}
-      {error && <Notice tone="bad">{error}</Notice>}
+      {error && <Failure error={error} />}
       <ListRow
         icon="tray-arrow-down"
         title="Export backup"
