@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import sharp from 'sharp';
 import {
   COLD_TABLETS,
   drawnBarcode,
@@ -71,6 +72,18 @@ test('two barcodes accept neither, but a UPC-A beside a QR code is read', async 
 
   await camera.show(qrPicture('Leaflet'), ean13Picture('0036000291452'));
   await expect(drawnBarcode(page, '0036000291452')).toBeVisible();
+});
+
+test('a dim, blurred box is read against a bright background', async ({
+  page,
+  camera,
+}) => {
+  const inShadow = sharp(await ean13Picture(COLD_TABLETS))
+    .blur(1.5)
+    .linear(0.25, 50)
+    .toBuffer();
+  await scan(page, camera, inShadow);
+  await expect(drawnBarcode(page, COLD_TABLETS)).toBeVisible();
 });
 
 test('the camera stops behind the form, and reads the drawn barcode back', async ({

@@ -3,6 +3,7 @@
 
 // Misreadings whose check digit is valid rest on very few scan lines.
 const FIRM_LINES = 10;
+const FIRM_LINES_IN_ALL_LOOKS = 15;
 
 // Beside a reading with this many times its lines, a reading is noise.
 const OUTWEIGHED = 5;
@@ -47,7 +48,10 @@ export const trustedReadings = async read => {
     );
   }
   const mostLines = Math.max(...valid.map(reading => reading.lineCount));
-  return valid.filter(
+  const agreed = valid.filter(
     reading => reading.looks > 1 && reading.lineCount * OUTWEIGHED >= mostLines,
   );
+  return agreed.some(one => one.lineCount >= FIRM_LINES_IN_ALL_LOOKS)
+    ? agreed
+    : [];
 };

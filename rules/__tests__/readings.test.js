@@ -11,9 +11,10 @@ const readingsIn = look =>
 test.each([
   ['a firm reading needs no second look', 'A50 x3 | B50 | B50', 'A'],
   ['a faint reading gives way to firm ones', 'X3 y67 | A120 | A150', 'A'],
-  ['a faint reading that two looks share stands', 'A2 | X3 | A4', 'A'],
-  ['a reading from one look alone does not', 'X2 | Y11 |', ''],
-  ['a barcode that reads only when enlarged is read', '| A3 | A5', 'A'],
+  ['a faint reading that two looks share stands', 'A6 | X3 | A9', 'A'],
+  ['one on very few lines does not, though looks agree', '| X6 | X5', ''],
+  ['a reading from one look alone does not', 'X2 | Y21 |', ''],
+  ['a barcode that reads only when enlarged is read', '| A8 | A9', 'A'],
   [
     'a repeated misreading beside a firm one is dropped',
     'A50 X2 | A70 X3 |',

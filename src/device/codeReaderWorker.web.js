@@ -6,7 +6,12 @@ import { trustedReadings } from '../../rules/readings';
 const BARCODE_TYPES = { EAN13: 'ean-13', UPCA: 'upc-a', EAN8: 'ean-8' };
 
 // Keeps the cost of enlarging a frame the same for any camera.
-const WORKING_SIZE = 960;
+const WORKING_SIZE = 1280;
+
+// A pixel is a bar if it is darker than this share of the light within some pixels of it.
+const BAR_SHARE = 0.98;
+const LIGHT_PIXELS = 16;
+const MID_GREY = 128;
 
 // Left to itself, the library fetches its WebAssembly from a hosted service.
 prepareZXingModule({
@@ -31,9 +36,9 @@ const asCode = reading => ({
       : null,
 });
 
-const drawn = (picture, scale) => {
-  const width = Math.ceil(picture.width * scale);
-  const height = Math.ceil(picture.height * scale);
+const drawn = (picture, scale, size = picture) => {
+  const width = Math.ceil(size.width * scale);
+  const height = Math.ceil(size.height * scale);
   const context = new OffscreenCanvas(width, height).getContext('2d', {
     willReadFrequently: true,
   });
@@ -42,31 +47,36 @@ const drawn = (picture, scale) => {
   return { context, pixels: context.getImageData(0, 0, width, height) };
 };
 
-// Webcams have a fixed focus, so a box that is held close is blurred.
-const sharpened = frame => {
+// Sharpens, because a webcam blurs a box that is held close. Evens out the light,
+// because zxing has one threshold for a whole row and so loses a box before a window.
+const cleaned = frame => {
   const longSide = Math.max(frame.width, frame.height);
   const { context, pixels } = drawn(
     frame,
     Math.min(1, WORKING_SIZE / longSide),
   );
+  const shrunk = drawn(context.canvas, 1 / LIGHT_PIXELS).context.canvas;
+  const light = drawn(shrunk, 1, pixels).pixels.data;
   const soft = pixels.data.slice();
   const row = pixels.width * 4;
   for (let at = row; at < soft.length - row; at++) {
     const around =
       soft[at - 4] + soft[at + 4] + soft[at - row] + soft[at + row];
-    pixels.data[at] = 3 * soft[at] - around / 2;
+    const sharp = 3 * soft[at] - around / 2;
+    pixels.data[at] = MID_GREY + sharp - BAR_SHARE * light[at];
   }
   context.putImageData(pixels, 0, 0);
   return context.canvas;
 };
 
 const barcodesIn = (frame, pixels) => {
-  let sharp;
-  const enlarged = scale => drawn((sharp ??= sharpened(frame)), scale).pixels;
+  let clean;
+  const enlarged = scale => drawn((clean ??= cleaned(frame)), scale).pixels;
   return trustedReadings(scale =>
     readBarcodes(scale === 1 ? pixels : enlarged(scale), {
       formats: Object.keys(BARCODE_TYPES),
       returnErrors: true,
+      binarizer: scale === 1 ? 'LocalAverage' : 'FixedThreshold',
       // Its shrinking can turn a misprinted check digit into the valid one.
       tryDownscale: false,
       tryInvert: false,
