@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState } from './EmptyState';
+import { EmptyCard } from './EmptyCard';
 
 /** Stands in for a feature that needs an account; `children` say why it does. */
 export const AccountLock = ({ title, children }) => {
   const navigation = useNavigation();
   return (
-    <EmptyState
+    <EmptyCard
       icon="lock-outline"
       title={title}
       action={{
@@ -14,6 +14,6 @@ export const AccountLock = ({ title, children }) => {
       }}
     >
       {children}
-    </EmptyState>
+    </EmptyCard>
   );
 };

@@ -50,7 +50,7 @@ export const fetchRequests =
 
 export const fetchEarlierRequests = () => fetchRequests(REQUESTS_A_PAGE);
 
-export const fetchPharmacies = () => async (dispatch, getState) => {
+export const getChainPharmacies = () => async (dispatch, getState) => {
   const { owner, local } = notebookOf(getState());
   const { pharmacies } = await getPharmacies(owner);
   dispatch(showFor(owner, { pharmacies }));
@@ -63,7 +63,7 @@ export const loadPharmacies = () => async (dispatch, getState) => {
   if (!selectPharmacies(getState())) {
     const pharmacies = await local.read('pharmacies');
     await dispatch(
-      pharmacies ? showFor(owner, { pharmacies }) : fetchPharmacies(),
+      pharmacies ? showFor(owner, { pharmacies }) : getChainPharmacies(),
     );
   }
 };

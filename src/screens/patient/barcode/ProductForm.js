@@ -18,7 +18,7 @@ import {
 import { rememberProduct } from '../../../redux/thunks/products';
 import { DraftNotice } from '../medicines/draft';
 import { IngredientsLeftOpen, SharedIngredients } from './IngredientNotices';
-import { ProductCard } from './ProductCard';
+import { LookupCard } from './LookupCard';
 import { useProductForm } from './useProductForm';
 
 export const ProductForm = ({ title, lookup }) => {
@@ -72,7 +72,7 @@ export const ProductForm = ({ title, lookup }) => {
         </Notice>
       )}
       <DraftNotice draft={draft} />
-      <ProductCard lookup={lookup} />
+      <LookupCard lookup={lookup} />
       <IngredientsLeftOpen check={check} />
       <MedicineFields key={draft.restored} form={form} slots={slots} />
     </Screen>

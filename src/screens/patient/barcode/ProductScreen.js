@@ -5,7 +5,7 @@ import { Loading } from '../../../components/Loading';
 import { Screen } from '../../../components/Screen';
 import { selectToday } from '../../../redux/slices/deviceSlice';
 import { selectMedicines } from '../../../redux/slices/notebookSlice';
-import { ProductCard } from './ProductCard';
+import { LookupCard } from './LookupCard';
 import { ProductForm } from './ProductForm';
 import { RunningProduct } from './RunningProduct';
 import { useProductLookup } from './useProductLookup';
@@ -36,7 +36,7 @@ export const ProductScreen = ({
     <ProductForm title={TITLE} lookup={lookup} />
   ) : (
     <Screen title={TITLE}>
-      {!lookup.loading.error && <ProductCard lookup={lookup} />}
+      {!lookup.loading.error && <LookupCard lookup={lookup} />}
       <Loading {...lookup.loading} />
     </Screen>
   );

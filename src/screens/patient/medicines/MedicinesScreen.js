@@ -3,7 +3,7 @@ import { useDispatch, useSelector } from 'react-redux';
 import { standingOf } from '../../../../rules/medicines';
 import { foldName } from '../../../../rules/text';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { FilterTabs } from '../../../components/FilterTabs';
 import { Loading } from '../../../components/Loading';
 import { Screen } from '../../../components/Screen';
@@ -95,13 +95,13 @@ export const MedicinesScreen = () => {
     tab === 'hidden' || all.some(({ standing }) => standing === 'hidden');
 
   const empty = wanted ? (
-    <EmptyState icon="magnify" title="No medicine has that name">
+    <EmptyCard icon="magnify" title="No medicine has that name">
       Check the spelling, or try the first few letters.
-    </EmptyState>
+    </EmptyCard>
   ) : (
-    <EmptyState icon="pill" title={`No ${tab} medicines`}>
+    <EmptyCard icon="pill" title={`No ${tab} medicines`}>
       {TABS.find(({ value }) => value === tab).empty}
-    </EmptyState>
+    </EmptyCard>
   );
 
   return (

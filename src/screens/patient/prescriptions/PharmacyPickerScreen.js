@@ -2,7 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { pharmacySearch } from '../../../../rules/prescription';
 import { Badge } from '../../../components/Badge';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Icon } from '../../../components/Icon';
 import { Card, Row } from '../../../components/layout';
 import { Loading } from '../../../components/Loading';
@@ -13,7 +13,7 @@ import { Text } from '../../../components/Text';
 import { useLoad } from '../../../hooks/useLoad';
 import { selectPharmacies } from '../../../redux/slices/prescriptionsSlice';
 import {
-  fetchPharmacies,
+  getChainPharmacies,
   loadPharmacies,
 } from '../../../redux/thunks/prescriptions';
 
@@ -58,7 +58,7 @@ export const PharmacyPickerScreen = ({ navigation }) => {
 
   useEffect(() => {
     // Offline, the list on the device serves. The server checks the choice again.
-    dispatch(fetchPharmacies()).catch(() => {});
+    dispatch(getChainPharmacies()).catch(() => {});
   }, [dispatch]);
 
   return (
@@ -75,9 +75,9 @@ export const PharmacyPickerScreen = ({ navigation }) => {
           />
         ),
         ListEmptyComponent: loading.loaded ? (
-          <EmptyState icon="magnify" title="No pharmacy found">
+          <EmptyCard icon="magnify" title="No pharmacy found">
             Check the spelling, or try a nearby city.
-          </EmptyState>
+          </EmptyCard>
         ) : (
           <Loading {...loading} />
         ),

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { AccountLock } from '../../../components/AccountLock';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Loading } from '../../../components/Loading';
 import { Notice } from '../../../components/Notice';
 import { Thumbnail } from '../../../components/request/Photo';
@@ -60,13 +60,13 @@ export const PrescriptionsScreen = ({ navigation }) => {
     />
   );
   const empty = (
-    <EmptyState
+    <EmptyCard
       icon="file-send-outline"
       title={fetched ? 'No prescriptions sent yet' : 'None on this device'}
       action={{ title: 'Send a prescription', onPress: startNew }}
     >
       {PURPOSE}
-    </EmptyState>
+    </EmptyCard>
   );
 
   return (

@@ -1,7 +1,7 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { canMove, isUnsent } from '../../../../rules/requestStatus';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { ask } from '../../../components/modals/ask';
 import { Notice } from '../../../components/Notice';
 import { Photo, SentPhotos } from '../../../components/request/Photo';
@@ -70,7 +70,7 @@ export const RequestScreen = ({ navigation, route }) => {
   if (!request) {
     return (
       <Screen title="Prescription">
-        <EmptyState icon="cancel" title="This is no longer in your list" />
+        <EmptyCard icon="cancel" title="This is no longer in your list" />
       </Screen>
     );
   }

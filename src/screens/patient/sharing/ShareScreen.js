@@ -1,6 +1,6 @@
 import { useSelector } from 'react-redux';
 import { AccountLock } from '../../../components/AccountLock';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { LinkIdButton } from '../../../components/IdButton';
 import { selectAccount } from '../../../redux/slices/sessionSlice';
 import { Sharing, SharingFrame } from './Sharing';
@@ -14,13 +14,13 @@ export const ShareScreen = () => {
     <SharingFrame>
       {account ? (
         <>
-          <EmptyState
+          <EmptyCard
             icon="card-account-details-outline"
             title="Sharing needs your third-party ID"
           >
             Link it to this account once. After that you can share at any of our
             pharmacies.
-          </EmptyState>
+          </EmptyCard>
           <LinkIdButton />
         </>
       ) : (

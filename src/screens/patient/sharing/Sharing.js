@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { SHARED_DAYS } from '../../../../rules/sharedRecord';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { FieldError } from '../../../components/form/FieldFrame';
 import { Loading } from '../../../components/Loading';
 import { Notice } from '../../../components/Notice';
@@ -34,7 +34,7 @@ export const SharingFrame = ({ footer, children }) => (
 );
 
 const Ended = ({ onRestart, ...words }) => (
-  <EmptyState
+  <EmptyCard
     {...words}
     action={{ title: 'Show a new code', onPress: onRestart }}
   />

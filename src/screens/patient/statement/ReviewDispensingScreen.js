@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Screen } from '../../../components/Screen';
 import { selectWaiting } from '../../../redux/slices/dispensingsSlice';
 import { importWaiting } from '../../../redux/thunks/dispensings';
@@ -33,10 +33,10 @@ export const ReviewDispensingScreen = ({ route: { params } }) => {
     />
   ) : (
     <Screen title={TITLE}>
-      <EmptyState icon="check" title="Nothing is left to answer">
+      <EmptyCard icon="check" title="Nothing is left to answer">
         This dispensing was withdrawn, or saved on another device. Go back to
         see what to take today.
-      </EmptyState>
+      </EmptyCard>
     </Screen>
   );
 };

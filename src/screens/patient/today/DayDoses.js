@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { asNeededOn, lastNight, slotsOn } from '../../../../rules/dayPlan';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { STRIP_REACH } from '../../../redux/thunks/notebook';
 import { AddMedicineSheet } from '../medicines/AddMedicineSheet';
 import { AsNeededCard } from './AsNeededCard';
@@ -54,7 +54,7 @@ export const DayDoses = ({ date, today, view, target, scrollRef }) => {
         />
       )}
       {groups.length + asNeeded.length === 0 && (
-        <EmptyState
+        <EmptyCard
           icon="pill"
           title="No medicines scheduled. Add one."
           action={{

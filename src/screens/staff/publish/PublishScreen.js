@@ -3,7 +3,7 @@ import { useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { findPatientSchema } from '../../../../rules/publishing';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { FormField } from '../../../components/form/FormField';
 import { Card } from '../../../components/layout';
 import { Loading } from '../../../components/Loading';
@@ -50,9 +50,9 @@ export const PublishScreen = ({ navigation }) => {
       <Heading>Recent dispensings</Heading>
       {(recent.error || !recent.data) && <Loading {...recent} />}
       {recent.data?.length === 0 && (
-        <EmptyState icon="send-outline" title="Nothing published yet">
+        <EmptyCard icon="send-outline" title="Nothing published yet">
           What you publish goes straight into the patient's medicine record.
-        </EmptyState>
+        </EmptyCard>
       )}
       {recent.data && (
         <PublishedList dispensings={recent.data} onChange={recent.retry} />

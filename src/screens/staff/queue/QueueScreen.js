@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Loading } from '../../../components/Loading';
 import { RequestCard } from '../../../components/request/RequestCard';
 import { Screen } from '../../../components/Screen';
@@ -35,9 +35,9 @@ export const QueueScreen = ({ navigation }) => {
         renderItem,
         ListEmptyComponent:
           data && !error ? (
-            <EmptyState icon="tray" title="No prescriptions waiting">
+            <EmptyCard icon="tray" title="No prescriptions waiting">
               New ones appear here by themselves.
-            </EmptyState>
+            </EmptyCard>
           ) : null,
         ListFooterComponent: data?.more ? (
           <Button

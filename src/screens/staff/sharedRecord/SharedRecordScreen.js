@@ -1,7 +1,7 @@
 import { memo, useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 import { SHARED_DAYS } from '../../../../rules/sharedRecord';
-import { EmptyState } from '../../../components/EmptyState';
+import { EmptyCard } from '../../../components/EmptyCard';
 import { Card } from '../../../components/layout';
 import { Loading } from '../../../components/Loading';
 import { Notice } from '../../../components/Notice';
@@ -80,13 +80,13 @@ export const SharedRecordScreen = ({ navigation, route: { params } }) => {
         </Text>
       )}
       {isClosed && (
-        <EmptyState
+        <EmptyCard
           icon="lock-outline"
           title="This record is closed"
           action={{ title: 'Enter another code', onPress: navigation.goBack }}
         >
           The code has expired, or the patient stopped sharing.
-        </EmptyState>
+        </EmptyCard>
       )}
     </Screen>
   );

@@ -5,7 +5,7 @@ import { Card } from './layout';
 import { Heading, Text } from './Text';
 
 /** `action` holds Button props for what to do next. */
-export const EmptyState = ({ icon, title, children, action }) => (
+export const EmptyCard = ({ icon, title, children, action }) => (
   <Card style={styles.card}>
     <RoundIcon name={icon} size={72} />
     <Heading center>{title}</Heading>

@@ -16,7 +16,7 @@ const BADGES = {
   unchecked: { text: 'Could not check', icon: 'cloud-off-outline' },
 };
 
-const Details = ({ product }) => (
+const BoxFacts = ({ product }) => (
   <>
     <MedicineName kind="title" medicine={product} />
     <Fact label="Usage">{product.usageText}</Fact>
@@ -56,7 +56,7 @@ const Unchecked = ({ ask }) => {
 };
 
 /** The scanned barcode, with what `useProductLookup` knows of it. */
-export const ProductCard = ({ lookup: { code, product, outcome, ask } }) => {
+export const LookupCard = ({ lookup: { code, product, outcome, ask } }) => {
   const standing = product && outcome !== 'found' ? 'remembered' : outcome;
   return (
     <Card>
@@ -68,7 +68,7 @@ export const ProductCard = ({ lookup: { code, product, outcome, ask } }) => {
           </Text>
         )}
       </Row>
-      {product && <Details product={product} />}
+      {product && <BoxFacts product={product} />}
       {standing === 'notFound' && <NotFound code={code} />}
       {standing === 'unchecked' && <Unchecked ask={ask} />}
       <Barcode code={code} />
