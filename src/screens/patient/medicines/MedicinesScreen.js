@@ -130,6 +130,8 @@ export const MedicinesScreen = () => {
         list={{
           data: shown,
           renderItem,
+          // A screenful, so that the first paint waits for no more.
+          initialNumToRender: 6,
           windowSize: 5,
           ListEmptyComponent: loading.loaded ? empty : null,
           ListFooterComponent: loading.loaded ? (
