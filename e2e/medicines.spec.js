@@ -156,6 +156,26 @@ test('a running name is found, and not doubled, in any width or kana', async ({
   await expect(textbox(page, 'Name')).toHaveValue('ﾛｷｿﾆﾝs');
 });
 
+test('a sheet rests at the bottom, though its field is focused as it slides', async ({
+  page,
+}) => {
+  await addMedicine(page, MORNINGS);
+  await openMedicine(page, 'Aspirin');
+  await button(page, 'Add stock').press('Enter');
+  await textbox(page, 'Quantity to add').evaluate(async field => {
+    for (let frame = 0; frame < 60; frame++) {
+      field.blur();
+      field.focus();
+      await new Promise(window.requestAnimationFrame);
+    }
+  });
+  const spaceBelow = async () => {
+    const { y, height } = await button(page, 'Add to stock').boundingBox();
+    return Math.round(page.viewportSize().height - y - height);
+  };
+  await expect.poll(spaceBelow).toBe(20);
+});
+
 test('a stopped medicine is finished, and can be taken again', async ({
   page,
 }) => {

@@ -53,6 +53,8 @@ export const Sheet = ({ title, bare = false, onClose, children }) => {
             accessibilityRole={null}
             accessibilityLabel={null}
             enableContentPanningGesture={false}
+            // Leaves no spare room under the sheet, which a browser scrolls into on focus.
+            overDragResistanceFactor={0}
             handleComponent={null}
             backgroundComponent={Paper}
             topInset={insets.top + 24}
