@@ -45,6 +45,8 @@ export const MedicineFields = ({
     });
     closeSheet();
   };
+  // An error is hard to read in half a row.
+  const widthOf = name => (errors[name] ? styles.whole : styles.half);
   const slotOptions = slots
     .filter(slot => !slot.deleted || chosen.includes(slot.id))
     .map(slot => ({ value: slot.id, label: slot.label, detail: slot.time }))
@@ -76,7 +78,7 @@ export const MedicineFields = ({
             required
             inputMode="decimal"
             selectTextOnFocus
-            style={styles.half}
+            style={widthOf('dose')}
           />
           <FormField
             name="unit"
@@ -84,7 +86,7 @@ export const MedicineFields = ({
             required
             autoCapitalize="none"
             selectTextOnFocus
-            style={styles.half}
+            style={widthOf('unit')}
           />
         </Row>
         <Button
@@ -128,14 +130,14 @@ export const MedicineFields = ({
             name="quantity"
             label="Dispensed quantity"
             inputMode="decimal"
-            style={styles.half}
+            style={widthOf('quantity')}
           />
           <FormField
             name="quantityUnit"
             label="Counted in"
             autoCapitalize="none"
             placeholder={unit}
-            style={styles.half}
+            style={widthOf('quantityUnit')}
           />
         </Row>
       </Card>
@@ -176,5 +178,6 @@ export const MedicineFields = ({
 const styles = StyleSheet.create({
   pair: { alignItems: 'flex-start' },
   half: { flexGrow: 1, flexBasis: besideText(138) },
+  whole: { width: '100%' },
   link: { alignSelf: 'flex-end', marginVertical: -10 },
 });
