@@ -1,4 +1,5 @@
 // The ways by which a medicine comes back to Today.
+import { localDate } from '../rules/dates.js';
 import {
   aLine,
   publish,
@@ -30,7 +31,7 @@ import {
 import { test } from './support/prescriptions.js';
 
 const publishAspirin = (staff, patient) => {
-  const today = new Date().toLocaleDateString('sv', { timeZone: 'Asia/Tokyo' });
+  const today = localDate(Date.now(), 'Asia/Tokyo');
   return publish(staff, patient, {
     dispensedOn: today,
     lines: [aLine({ name: 'Aspirin', startDate: today })],

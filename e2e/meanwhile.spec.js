@@ -1,4 +1,5 @@
 // The record or the session changes while a screen is open.
+import { DAY, HOUR } from '../rules/dates.js';
 import { sendCredentials } from './support/account.js';
 import { expect } from './support/fixtures.js';
 import { look } from './support/look.js';
@@ -101,7 +102,7 @@ test('a queued prescription is pointed out at sign-out, and when the sign-in exp
   await expect(page.getByRole('dialog')).toContainText('is still queued');
   await answer(page, 'Cancel');
 
-  standIn.clock.advance(31 * 24 * 60 * 60 * 1000);
+  standIn.clock.advance(31 * DAY);
   await context.setOffline(false);
   await button(page, 'Not now').click();
   await openTab(page, 'Prescriptions');
@@ -116,7 +117,7 @@ test('staff whose sign-in has ended are told that their work was not saved', asy
   counter,
   standIn,
 }) => {
-  standIn.clock.advance(13 * 60 * 60 * 1000);
+  standIn.clock.advance(13 * HOUR);
   await expect(counter.getByRole('alert')).toContainText('was not saved');
   await expect(textbox(counter, 'Password')).toBeVisible();
 });
