@@ -13,6 +13,7 @@ import {
   typeBarcode,
 } from './support/barcode.js';
 import { expect } from './support/fixtures.js';
+import { look } from './support/look.js';
 import {
   addMedicine,
   answer,
@@ -50,6 +51,7 @@ test('lengthening a course into the next one asks first', async ({ page }) => {
   await fillIn(page, { Days: '4' });
   await button(page, 'Save').click();
   await expect(page.getByRole('dialog')).toContainText('from 13 Feb');
+  await look(page, 'doubling-course');
   await answer(page, 'Save anyway');
   await expect(shown(page, 'From 10 Feb 2027, until 13 Feb')).toBeVisible();
 });
@@ -70,6 +72,7 @@ test('retyping a medicine that was taken and deleted today asks first', async ({
   await checkbox(page, 'Evening').click();
   await button(page, 'Save').click();
   await expect(heading(page, 'You took Aspirin today')).toBeVisible();
+  await look(page, 'doubling-taken');
   await answer(page, 'Cancel');
   await fillIn(page, { 'Start date': '2027-02-11' });
   await save(page);
@@ -114,6 +117,7 @@ test('what the pharmacy withdrew cannot be taken again', async ({
   await openMedicine(page, 'Aspirin');
   await expect(shown(page, 'The pharmacy withdrew this')).toBeVisible();
   await expect(button(page, 'Take again')).toBeHidden();
+  await look(page, 'detail-withdrawn');
 });
 
 test('taking a box again names a shared ingredient, and then lists the new course', async ({
@@ -155,4 +159,5 @@ test('a backup names a medicine that was typed in again, before it is restored',
   await expect(newPhone.getByRole('alert')).toContainText(
     'Will be listed twice: Aspirin',
   );
+  await look(newPhone, 'restore-doubled');
 });

@@ -60,6 +60,7 @@ test('a dose taken while it is being moved to the evening is not due again tonig
 
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('now starts on 11 Feb');
+  await look(page, 'edit-date-moved');
   await button(page, 'Save').click();
   await expect(shown(page, 'applies from 11 Feb')).toBeVisible();
   await expect(button(other, /^Aspirin, 1 tablet/)).toHaveCount(1);
@@ -86,6 +87,7 @@ test('an open form keeps what was changed elsewhere, and closes when the medicin
   await answer(other, 'Delete');
   await expect(shown(page, 'This medicine was deleted')).toBeVisible();
   await expect(button(page, 'Save')).toBeHidden();
+  await look(page, 'detail-deleted');
 });
 
 test('a queued prescription is pointed out at sign-out, and when the sign-in expires', async ({
@@ -100,6 +102,7 @@ test('a queued prescription is pointed out at sign-out, and when the sign-in exp
   await openTab(page, 'Me');
   await button(page, 'Sign out').click();
   await expect(page.getByRole('dialog')).toContainText('is still queued');
+  await look(page, 'sign-out-queued');
   await answer(page, 'Cancel');
 
   standIn.clock.advance(31 * DAY);
@@ -120,4 +123,5 @@ test('staff whose sign-in has ended are told that their work was not saved', asy
   standIn.clock.advance(13 * HOUR);
   await expect(counter.getByRole('alert')).toContainText('was not saved');
   await expect(textbox(counter, 'Password')).toBeVisible();
+  await look(counter, 'staff-lapsed');
 });
