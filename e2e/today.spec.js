@@ -56,6 +56,28 @@ test("a dose's Undo does not follow the patient to another screen", async ({
   await isGone();
 });
 
+test('a toast never passes over the tabs, where it would take their taps', async ({
+  page,
+}) => {
+  await page.reload();
+  const tab = await page.getByRole('tab', { name: 'Today' }).boundingBox();
+  const lowest = await dose(page, 'Morning', 'unmarked').evaluate(async row => {
+    const bottoms = [];
+    row.click();
+    while (bottoms.length < 30) {
+      await new Promise(window.requestAnimationFrame);
+      const undo = [...document.querySelectorAll('button')].find(
+        one => one.textContent === 'Undo',
+      );
+      if (undo) {
+        bottoms.push(undo.getBoundingClientRect().bottom);
+      }
+    }
+    return Math.max(...bottoms);
+  });
+  expect(lowest).toBeLessThanOrEqual(tab.y);
+});
+
 test('a note stays on its own day when the date changes at once', async ({
   page,
 }) => {

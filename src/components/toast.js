@@ -65,11 +65,15 @@ const ToastLine = ({ isVisible, text1, props: { failed, undo } }) =>
 
 const LAYOUTS = { line: ToastLine };
 
+// Sliding in, a toast and its Undo would cross the tabs and take a tap meant for them.
+const AT_ONCE = { type: 'timing', duration: 0 };
+
 export const ToastHost = () => (
   <Toast
     config={LAYOUTS}
     type="line"
     position="bottom"
+    animationConfig={AT_ONCE}
     bottomOffset={useSafeAreaInsets().bottom + 84}
   />
 );
